@@ -1,0 +1,83 @@
+import { aResult, passedGames } from '@testing/records';
+import {
+  gameToPlay,
+  hasTrophy,
+  isGameOpen,
+  missesAllowed,
+  offersNoHelp,
+  openGameAfter,
+  resultAfter,
+  scoreOf,
+  starsEarned,
+} from '..';
+
+const first = { level: 1, game: 1 };
+const finished = (firstTryCorrect, helpMode) => ({
+  ...first,
+  playerId: 'mila',
+  helpMode,
+  tasks: ['2-1', '3-1', '3-2', '4-1', '4-2'],
+  firstTryCorrect,
+  firstTryTotal: 5,
+});
+
+test('the score is a rounded percentage', () => {
+  expect(scoreOf({ firstTryCorrect: 2, firstTryTotal: 3 })).toBe(67);
+  expect(scoreOf({ firstTryCorrect: 1, firstTryTotal: 3 })).toBe(33);
+});
+
+test.each([
+  [0, true, 1],
+  [79, true, 1],
+  [80, true, 2],
+  [100, true, 2],
+  [79, false, 1],
+  [80, false, 3],
+])('a score of %i, with help mode %s, earns %i stars', (score, helpMode, stars) => {
+  expect(starsEarned(score, helpMode)).toBe(stars);
+});
+
+test('a pass allows no miss at 3 or 4 tasks, one at 5 to 9 and two at 10', () => {
+  expect([3, 4, 5, 6, 7, 8, 9, 10].map(missesAllowed)).toEqual([0, 0, 1, 1, 1, 1, 1, 2]);
+});
+
+test('a result keeps the best of all runs, and counts each one', () => {
+  const once = resultAfter(finished(5, true), [], 'first');
+  expect(once).toMatchObject({ stars: 2, bestScore: 100, bestNoHelpScore: null, attempts: 1 });
+
+  const runs = [finished(4, false), finished(1, false), finished(2, true)];
+  expect(runs.reduce((before, run) => resultAfter(run, [before], 'last'), once)).toEqual({
+    ...first,
+    playerId: 'mila',
+    stars: 3,
+    bestScore: 100,
+    bestNoHelpScore: 80,
+    attempts: 4,
+    lastPlayedAt: 'last',
+    seen: { '2-1': 4, '3-1': 4, '3-2': 4, '4-1': 4, '4-2': 4 },
+  });
+});
+
+test.each([
+  [1, false],
+  [2, true],
+  [3, true],
+])('with %i stars, no-help mode and the next game are open: %s', (stars, open) => {
+  const results = [aResult({ stars })];
+  expect(offersNoHelp(results, first)).toBe(open);
+  expect(isGameOpen(results, { level: 1, game: 2 })).toBe(open);
+});
+
+test('a trophy and the next level need all nine games', () => {
+  const last = { level: 1, game: 9 };
+  const gap = passedGames(9).filter((result) => result.game !== 4);
+  expect([hasTrophy(gap, 1), openGameAfter(gap, last)]).toEqual([false, undefined]);
+  expect(hasTrophy(passedGames(9), 1)).toBe(true);
+  expect(openGameAfter(passedGames(9), last)).toEqual({ level: 2, game: 1 });
+});
+
+test('nothing follows game 72', () => {
+  expect(gameToPlay(passedGames(71))).toEqual({ level: 8, game: 9 });
+  expect(gameToPlay(passedGames(72))).toBeUndefined();
+  expect(openGameAfter(passedGames(72), { level: 8, game: 9 })).toBeUndefined();
+});

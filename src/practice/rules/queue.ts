@@ -1,0 +1,70 @@
+import type { RunSetup, TaskKey } from '@/types/records';
+import type { Mistake } from './mistakes';
+import { difference, taskFor } from './tasks';
+
+export interface QueueItem {
+  taskKey: TaskKey;
+  correctNeeded: number;
+  asked: boolean;
+}
+
+export interface RunState extends RunSetup {
+  repeats: number;
+  /** The tasks that were drawn. */
+  tasks: readonly TaskKey[];
+  /** The tasks still open, the one being asked in front. */
+  queue: readonly QueueItem[];
+  firstTryCorrect: number;
+  firstTryTotal: number;
+}
+
+export interface Outcome {
+  run: RunState;
+  /** For the caller to add to the mistake list. */
+  mistake: Mistake | null;
+}
+
+/** Two other tasks come first, so a missed task is asked again 3 positions later. */
+const TASKS_BEFORE_RETRY = 2;
+
+export function startRun(setup: RunSetup, tasks: readonly TaskKey[], repeats: number): RunState {
+  const queue = tasks.map((taskKey) => ({ taskKey, correctNeeded: 1, asked: false }));
+  return { ...setup, repeats, tasks, queue, firstTryCorrect: 0, firstTryTotal: 0 };
+}
+
+/** Applies one answer. An answer to any task but the one in front changes nothing. */
+export function answer(run: RunState, taskKey: TaskKey, value: number): Outcome {
+  const [front, ...waiting] = run.queue;
+  if (front?.taskKey !== taskKey) return { run, mistake: null };
+
+  const right = value === difference(taskFor(taskKey));
+  const firstTry = !front.asked;
+  return {
+    run: {
+      ...run,
+      queue: right ? afterRight(front, waiting) : afterWrong(front, waiting, run.repeats),
+      firstTryCorrect: run.firstTryCorrect + Number(firstTry && right),
+      firstTryTotal: run.firstTryTotal + Number(firstTry),
+    },
+    mistake: right ? null : { playerId: run.playerId, taskKey },
+  };
+}
+
+/** The task leaves at 0. Until then it goes last, which widens the gap like Leitner's next box. */
+function afterRight(item: QueueItem, waiting: QueueItem[]): QueueItem[] {
+  const correctNeeded = item.correctNeeded - 1;
+  return correctNeeded === 0 ? waiting : [...waiting, { ...item, correctNeeded }];
+}
+
+function afterWrong(item: QueueItem, waiting: QueueItem[], repeats: number): QueueItem[] {
+  return [
+    ...waiting.slice(0, TASKS_BEFORE_RETRY),
+    { ...item, correctNeeded: repeats, asked: true },
+    ...waiting.slice(TASKS_BEFORE_RETRY),
+  ];
+}
+
+export const isFinished = (run: RunState): boolean => run.queue.length === 0;
+
+/** From 0 to 1. It counts distinct tasks, so a mistake never moves it backwards. */
+export const shareDone = (run: RunState): number => 1 - run.queue.length / run.tasks.length;

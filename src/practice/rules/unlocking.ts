@@ -1,0 +1,34 @@
+import type { GameId, GameResult } from '@/types/records';
+import { GAME_NUMBERS, GAMES_PER_LEVEL, LEVELS } from './levels';
+import { starsIn } from './results';
+
+/** One player's results. Locks and trophies are derived from them and never stored. */
+type Results = readonly GameResult[];
+
+const STARS_TO_PASS = 2;
+
+const isPassed = (results: Results, game: GameId): boolean =>
+  starsIn(results, game) >= STARS_TO_PASS;
+
+export const offersNoHelp = isPassed;
+
+export const hasTrophy = (results: Results, level: number): boolean =>
+  GAME_NUMBERS.every((game) => isPassed(results, { level, game }));
+
+export const isLevelOpen = (results: Results, level: number): boolean =>
+  level === 1 || hasTrophy(results, level - 1);
+
+export const isGameOpen = (results: Results, { level, game }: GameId): boolean =>
+  isLevelOpen(results, level) && (game === 1 || isPassed(results, { level, game: game - 1 }));
+
+/** The game after this one, if there is one and it is open. */
+export function openGameAfter(results: Results, { level, game }: GameId): GameId | undefined {
+  const next = game < GAMES_PER_LEVEL ? { level, game: game + 1 } : { level: level + 1, game: 1 };
+  return next.level <= LEVELS.length && isGameOpen(results, next) ? next : undefined;
+}
+
+/** The first game not yet passed, or none when all 72 are. */
+export const gameToPlay = (results: Results): GameId | undefined =>
+  LEVELS.flatMap(({ index }) => GAME_NUMBERS.map((game) => ({ level: index, game }))).find(
+    (game) => !isPassed(results, game),
+  );

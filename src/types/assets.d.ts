@@ -1,0 +1,5 @@
+// Metro turns an imported file into a handle for the library that loads it.
+declare module '@assets/*' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,17 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RunSetup } from './records';
+
+export type Routes = {
+  Picker: undefined;
+  Gate: { target: 'Players' | 'Editor' };
+  Players: undefined;
+  Editor: { playerId: string } | undefined;
+  References: undefined;
+  Levels: { playerId: string };
+  Games: { playerId: string; level: number };
+  Play: RunSetup;
+  Result: { setup: RunSetup; score: number; hadTrophy: boolean };
+  Trophies: { playerId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
