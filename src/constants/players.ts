@@ -1,0 +1,27 @@
+import type { Avatar } from '@/types/records';
+
+export const AVATARS: readonly Avatar[] = [
+  'zebra',
+  'giraffe',
+  'elephant',
+  'turtle',
+  'duck',
+  'pig',
+  'hedgehog',
+  'cat',
+];
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const TASKS_PER_GAME: Range = { min: 3, max: 10 };
+
+export const REPEATS: Range = { min: 1, max: 3 };
+
+export const PLAYER_DEFAULTS = { avatar: 'zebra', tasksPerGame: 5, repeats: 2 } as const;
+
+export const LONGEST_NAME = 20;
+
+export const MOST_PLAYERS = 200;
