@@ -1,0 +1,3 @@
+export function onUncaughtError(listener: () => void) {
+  addEventListener('error', listener);
+}
