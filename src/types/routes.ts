@@ -10,7 +10,7 @@ export type Routes = {
   Levels: { playerId: string };
   Games: { playerId: string; level: number };
   Play: RunSetup;
-  Result: { setup: RunSetup; score: number; hadTrophy: boolean };
+  Result: RunSetup & { score: number; hadTrophy: boolean };
   Trophies: { playerId: string };
 };
 

@@ -1,0 +1,55 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette } from '@/constants/theme';
+import { ErrorBadge, SaveAlertContext } from './ErrorBadge';
+import { TapZone } from './touch/TapZone';
+import { useStage } from './useStage';
+
+interface Props {
+  testID: string;
+  /** The top bar, from left to right. */
+  lead?: ReactNode;
+  title?: ReactNode;
+  actions?: ReactNode;
+  /** Lies over the whole screen and takes all taps. */
+  cover?: ReactNode;
+  /** For the first screen, which no tap has opened. */
+  first?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ testID, lead, title, actions, cover, first, children }: Props) {
+  const { gap, control, padding } = useStage();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const alert = use(SaveAlertContext) && focused;
+
+  return (
+    <View testID={testID} style={styles.screen}>
+      <TapZone active={focused && !cover} startsOpen={first} isCurrent={navigation.isFocused}>
+        <View aria-hidden={!!cover} style={[styles.fill, padding, { gap }]}>
+          <View style={[styles.bar, { minHeight: control, gap }]}>
+            {lead}
+            <View style={styles.title}>{title}</View>
+            {alert && <ErrorBadge />}
+            {actions}
+          </View>
+          {children}
+        </View>
+      </TapZone>
+      {cover && (
+        <TapZone active={focused} isCurrent={navigation.isFocused}>
+          <View style={StyleSheet.absoluteFill}>{cover}</View>
+        </TapZone>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.canvas },
+  fill: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+
+/** Longer than the gap in a child's double tap, which is up to 300 ms. */
+export const SETTLE_MS = 400;
+
+const always = () => true;
+
+export const TapZoneContext = createContext({ open: true, isCurrent: always });
+
+interface Props {
+  active: boolean;
+  /** For the first screen, which no tap has opened. */
+  startsOpen?: boolean;
+  /** Asked at the moment of a tap, which can come before `active` has been rendered false. */
+  isCurrent?: () => boolean;
+  children: ReactNode;
+}
+
+/** Its controls ignore taps until it has been active for a moment, so a double tap acts once. */
+export function TapZone({ active, startsOpen = false, isCurrent = always, children }: Props) {
+  const [settled, setSettled] = useState(startsOpen);
+
+  useEffect(() => {
+    if (!active) return;
+    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [active]);
+  if (settled && !active) setSettled(false);
+
+  const zone = useMemo(() => ({ open: settled, isCurrent }), [settled, isCurrent]);
+  return <TapZoneContext value={zone}>{children}</TapZoneContext>;
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SurfaceProps } from './surface';
+
+export { GestureHandlerRootView as TouchRoot } from 'react-native-gesture-handler';
+
+/** The default of half a second would drop the tap of a child who lingers on a key. */
+const LONGEST_TAP_MS = 60_000;
+
+/**
+ * Gesture handler follows each finger by itself. React Native's own touches will not do: Android
+ * sends them all to the view under the first finger, so a resting thumb would kill the keys.
+ */
+export function TouchSurface({ events, label, checked, disabled, ...view }: SurfaceProps) {
+  const tap = useMemo(
+    () =>
+      Gesture.Tap()
+        .runOnJS(true)
+        .maxDuration(LONGEST_TAP_MS)
+        .onBegin(events.down)
+        .onFinalize((_, tapped) => (tapped ? events.up() : events.cancel())),
+    [events],
+  );
+  // VoiceOver sends the first. TalkBack and Android keyboards send the second, which View accepts
+  // although its types leave it out.
+  const assistive = { onAccessibilityTap: events.activate, onClick: events.activate };
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        focusable
+        aria-label={label}
+        aria-checked={checked}
+        aria-disabled={disabled}
+        {...assistive}
+        {...view}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** What a platform reports about one control. These functions must keep their identity. */
+export interface PressEvents {
+  down(): void;
+  /** Let go without leaving the control. */
+  up(): void;
+  cancel(): void;
+  /** A screen reader's activation, which has no down or up. */
+  activate(): void;
+}
+
+export interface SurfaceProps {
+  events: PressEvents;
+  label: string;
+  role: 'button' | 'link' | 'radio';
+  checked?: boolean;
+  disabled: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
