@@ -1,0 +1,44 @@
+import { Component, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/Buttons';
+import { ErrorBadge } from '@/components/ErrorBadge';
+import { palette, space, tones } from '@/constants/theme';
+import { Diagnostics } from '@/services/diagnostics';
+
+/** After a crash, shows the error icon and a button that starts afresh from the picker. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError = () => ({ crashed: true });
+
+  override componentDidCatch() {
+    Diagnostics.report('crash', { reason: 'screen' });
+  }
+
+  override render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <View testID="screen-crash" style={styles.screen}>
+        <ErrorBadge size={72} />
+        <RoundButton
+          testID="back"
+          label="Back to the players"
+          icon="home"
+          size={112}
+          tone={tones.green}
+          onPress={() => this.setState({ crashed: false })}
+        />
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    backgroundColor: palette.canvas,
+  },
+});

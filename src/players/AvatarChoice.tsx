@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Picture } from '@/components/Picture';
+import { Raised } from '@/components/Raised';
+import { Tappable } from '@/components/touch/Tappable';
+import { AVATARS } from '@/constants/players';
+import { palette, space, target, tones } from '@/constants/theme';
+import type { Avatar } from '@/types/records';
+
+const HALVES = [AVATARS.slice(0, 4), AVATARS.slice(4)];
+
+interface Props {
+  value: Avatar;
+  onChange: (avatar: Avatar) => void;
+}
+
+/** One row of eight, or two of four where that does not fit. */
+export function AvatarChoice({ value, onChange }: Props) {
+  return (
+    <View role="radiogroup" aria-label="Animal" style={styles.choice}>
+      {HALVES.map((half, index) => (
+        <View key={index} style={styles.half}>
+          {half.map((avatar) => (
+            <Tappable
+              key={avatar}
+              testID={`avatar-${avatar}`}
+              role="radio"
+              label={avatar}
+              checked={avatar === value}
+              style={styles.option}
+              onPress={() => onChange(avatar)}
+            >
+              {({ pressed }) => (
+                <Raised tone={avatar === value ? tones.green : tones.plain} pressed={pressed}>
+                  <Picture name={avatar} size={46} />
+                  {avatar === value && (
+                    <Badge icon="check" color={palette.right} size={24} style={styles.tick} />
+                  )}
+                </Raised>
+              )}
+            </Tappable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexDirection: 'row', flexGrow: 1, flexBasis: 250, gap: space.sm },
+  option: { flex: 1, height: target.roomy + space.xs },
+  tick: { position: 'absolute', top: 2, right: 2 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { bodyFont, Words } from '@/components/Type';
+import { palette, radius, space, target, tones } from '@/constants/theme';
+
+interface Props {
+  value: string;
+  refused: boolean;
+  onChange: (value: string) => void;
+}
+
+/** It takes any length: cutting a name short unseen is worse than refusing it with the reason. */
+export function NameField({ value, refused, onChange }: Props) {
+  return (
+    <View style={styles.field}>
+      <Words look="label" maxFontSizeMultiplier={1.4} style={styles.label}>
+        Name
+      </Words>
+      <TextInput
+        testID="name-input"
+        aria-label="Name"
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="done"
+        // In landscape Android would otherwise cover the whole screen, Save included.
+        disableFullscreenUI
+        maxFontSizeMultiplier={1.4}
+        style={[styles.input, refused && styles.refused]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flexShrink: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: target.snug,
+    paddingHorizontal: 12,
+    fontFamily: bodyFont,
+    fontSize: 20,
+    color: palette.ink,
+    backgroundColor: palette.card,
+    borderWidth: 2,
+    borderColor: tones.purple.face,
+    borderRadius: radius.frame,
+  },
+  refused: { borderColor: palette.wrong },
+});

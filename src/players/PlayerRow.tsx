@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LabelledButton } from '@/components/Buttons';
+import { Panel } from '@/components/Panel';
+import { Picture } from '@/components/Picture';
+import { Words } from '@/components/Type';
+import { space, tones } from '@/constants/theme';
+import type { Player } from '@/types/records';
+
+interface Props {
+  player: Player;
+  onEdit: (id: string) => void;
+  onDelete: (id: string) => void;
+}
+
+export const PlayerRow = memo(function PlayerRow({ player, onEdit, onDelete }: Props) {
+  return (
+    <Panel testID="player-row" style={styles.row}>
+      <View style={[styles.group, styles.who]}>
+        <Picture name={player.avatar} size={48} />
+        <Words style={styles.name}>{player.name}</Words>
+      </View>
+      <View style={styles.group}>
+        <LabelledButton
+          testID="edit-player"
+          label={`Edit ${player.name}`}
+          text="Edit"
+          icon="edit"
+          tone={tones.resting}
+          onPress={() => onEdit(player.id)}
+        />
+        <LabelledButton
+          testID="delete-player"
+          label={`Delete ${player.name}`}
+          text="Delete"
+          icon="trash"
+          tone={tones.resting}
+          onPress={() => onDelete(player.id)}
+        />
+      </View>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingVertical: space.sm,
+    paddingHorizontal: 12,
+  },
+  group: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  name: { flex: 1, fontSize: 18 },
+});

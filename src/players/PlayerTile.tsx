@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/Picture';
+import { Raised } from '@/components/Raised';
+import { Tappable } from '@/components/touch/Tappable';
+import { animalTones } from '@/constants/art';
+import { radius, space, tones } from '@/constants/theme';
+import type { Player } from '@/types/records';
+import { PlayerName } from './PlayerName';
+
+interface Props {
+  player: Player;
+  width: number;
+  onPick: (id: string) => void;
+}
+
+export const PlayerTile = memo(function PlayerTile({ player, width, onPick }: Props) {
+  const { id, name, avatar } = player;
+  return (
+    <Tappable testID="player-tile" label={name} style={{ width }} onPress={() => onPick(id)}>
+      {({ pressed }) => (
+        <Raised tone={tones.plain} pressed={pressed} corner={radius.tile} style={styles.card}>
+          <View style={[styles.frame, { backgroundColor: animalTones[avatar].tint }]}>
+            <Picture name={avatar} size={width * 0.52} />
+          </View>
+          <PlayerName name={name} size={width < 160 ? 18 : 22} />
+        </Raised>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'flex-start', gap: 6, padding: space.sm },
+  frame: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+  },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/Buttons';
+import { Panel } from '@/components/Panel';
+import { Numeral, Words } from '@/components/Type';
+import type { Range } from '@/constants/players';
+import { space, target, tones } from '@/constants/theme';
+
+interface Props {
+  /** The first part of its test IDs. */
+  id: string;
+  label: string;
+  note: string;
+  range: Range;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ id, label, note, range, value, onChange }: Props) {
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.row}>
+        <Words look="label" style={styles.label}>
+          {label}
+        </Words>
+        <View style={styles.controls}>
+          <RoundButton
+            testID={`${id}-minus`}
+            label={`Fewer ${label.toLowerCase()}`}
+            icon="subtract"
+            size={target.snug}
+            tone={tones.blue}
+            disabled={value <= range.min}
+            onPress={() => onChange(value - 1)}
+          />
+          <Numeral testID={`${id}-value`} size={30} aria-live="polite" style={styles.value}>
+            {value}
+          </Numeral>
+          <RoundButton
+            testID={`${id}-plus`}
+            label={`More ${label.toLowerCase()}`}
+            icon="add"
+            size={target.snug}
+            tone={tones.blue}
+            disabled={value >= range.max}
+            onPress={() => onChange(value + 1)}
+          />
+        </View>
+      </View>
+      <Words look="note">{note}</Words>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 260, paddingVertical: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  label: { flexGrow: 1, flexBasis: 70 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  value: { width: 46, textAlign: 'center' },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { Back } from '@/components/Back';
+import { Board } from '@/components/Board';
+import { Picture } from '@/components/Picture';
+import { Screen } from '@/components/Screen';
+import { Numeral } from '@/components/Type';
+import { useStage } from '@/components/useStage';
+import { space } from '@/constants/theme';
+import { PlayerTag } from '@/players/PlayerTag';
+import { levelAnimal } from '@/practice/components/animals';
+import { GameTile } from '@/practice/components/GameTile';
+import { standingOf } from '@/practice/components/Standing';
+import { GAME_NUMBERS, gameToPlay, isGameOpen, offersNoHelp, starsIn } from '@/practice/rules';
+import { useResults } from '@/state/useSave';
+import { forPlayer } from './forPlayer';
+
+export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route, player }) {
+  const { control, landscape } = useStage();
+  const { playerId, level } = route.params;
+  const results = useResults(playerId);
+  const next = gameToPlay(results);
+
+  return (
+    <Screen
+      testID="screen-games"
+      lead={<Back />}
+      title={<PlayerTag player={player} />}
+      actions={
+        <View accessible role="img" aria-label={`Level ${level}`} style={styles.level}>
+          <Picture name={levelAnimal(level)} size={control * 0.55} />
+          <Numeral size={control * 0.5}>{level}</Numeral>
+        </View>
+      }
+    >
+      <Board
+        items={GAME_NUMBERS}
+        columns={3}
+        largest={{ width: 320, height: landscape ? 170 : 200 }}
+      >
+        {(game, cell) => (
+          <GameTile
+            game={game}
+            stars={starsIn(results, { level, game })}
+            standing={standingOf(
+              isGameOpen(results, { level, game }),
+              next?.level === level && next.game === game,
+            )}
+            offersNoHelp={offersNoHelp(results, { level, game })}
+            size={cell}
+            onPlay={(helpMode) => navigation.navigate('Play', { playerId, level, game, helpMode })}
+          />
+        )}
+      </Board>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  level: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,49 @@
+import { Back } from '@/components/Back';
+import { Board } from '@/components/Board';
+import { RoundButton } from '@/components/Buttons';
+import { Picture } from '@/components/Picture';
+import { Screen } from '@/components/Screen';
+import { useStage } from '@/components/useStage';
+import { PlayerTag } from '@/players/PlayerTag';
+import { LevelBadge } from '@/practice/components/LevelBadge';
+import { standingOf } from '@/practice/components/Standing';
+import { gameToPlay, hasTrophy, isLevelOpen, LEVELS } from '@/practice/rules';
+import { useResults } from '@/state/useSave';
+import { forPlayer } from './forPlayer';
+
+export const LevelsScreen = forPlayer<'Levels'>(function Levels({ navigation, player }) {
+  const { landscape, control } = useStage();
+  const playerId = player.id;
+  const results = useResults(playerId);
+  const next = gameToPlay(results);
+
+  return (
+    <Screen
+      testID="screen-levels"
+      lead={<Back />}
+      title={<PlayerTag player={player} />}
+      actions={
+        <RoundButton
+          testID="open-trophies"
+          label="Trophies"
+          size={control}
+          onPress={() => navigation.navigate('Trophies', { playerId })}
+        >
+          <Picture name="trophy" size={control * 0.6} />
+        </RoundButton>
+      }
+    >
+      <Board items={LEVELS} columns={landscape ? 4 : 2} largest={{ width: 270, height: 250 }}>
+        {({ index: level }, cell) => (
+          <LevelBadge
+            level={level}
+            standing={standingOf(isLevelOpen(results, level), next?.level === level)}
+            trophy={hasTrophy(results, level)}
+            size={cell}
+            onPress={() => navigation.navigate('Games', { playerId, level })}
+          />
+        )}
+      </Board>
+    </Screen>
+  );
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { Back } from '@/components/Back';
+import { Board } from '@/components/Board';
+import { Screen } from '@/components/Screen';
+import { useStage } from '@/components/useStage';
+import { PlayerTag } from '@/players/PlayerTag';
+import { DancingZebra } from '@/practice/components/DancingZebra';
+import { Pedestal } from '@/practice/components/Pedestal';
+import { hasTrophy, LEVELS } from '@/practice/rules';
+import { useResults } from '@/state/useSave';
+import { forPlayer } from './forPlayer';
+
+export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }) {
+  const { width, height, landscape, control } = useStage();
+  const results = useResults(player.id);
+  const dancing = LEVELS.some(({ index }) => hasTrophy(results, index));
+  const floor = Math.min(landscape ? width * 0.3 : height * 0.42, width, height);
+  const cell = (landscape && dancing ? width - floor : width) / 4.6;
+
+  return (
+    <Screen
+      testID="screen-trophies"
+      lead={<Back />}
+      title={<PlayerTag player={player} />}
+      actions={<View style={{ width: control }} />}
+    >
+      <View style={[styles.body, landscape && styles.row]}>
+        {dancing && (
+          <View style={[styles.centre, { width: floor, height: floor }]}>
+            <DancingZebra size={floor * 0.74} />
+          </View>
+        )}
+        <View>
+          <Board items={LEVELS} columns={4} largest={{ width: cell, height: cell * 1.45 }}>
+            {({ index }, size) => (
+              <Pedestal level={index} earned={hasTrophy(results, index)} size={size} />
+            )}
+          </Board>
+        </View>
+      </View>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+});
