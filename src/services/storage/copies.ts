@@ -12,7 +12,7 @@ export interface Reading {
   records: Records;
   trouble: Trouble | null;
   /** Set when the main copy is not whole: what must be done before the next write. */
-  repair?: { keepAside: string[]; spareIsWhole: boolean };
+  repair?: { keepAside: string[]; spareIsBetter: boolean };
 }
 
 type Copy = Parsed | { kind: 'missing' | 'unreadable' };
@@ -20,6 +20,11 @@ type Copy = Parsed | { kind: 'missing' | 'unreadable' };
 /** Writing over a save that could not be understood would destroy it. */
 export const forbidsWriting = (trouble: Trouble | null): trouble is 'newer' | 'unreadable' =>
   trouble === 'newer' || trouble === 'unreadable';
+
+const salvageFrom = (...copies: Copy[]) =>
+  salvage(copies.flatMap((copy) => ('lists' in copy ? [copy.lists] : [])));
+
+const recordsIn = (copy: Copy) => Object.values(salvageFrom(copy)).flat().length;
 
 /**
  * Keeps the save twice, as a main copy and a spare. No write is atomic on a phone, so one rule
@@ -50,11 +55,12 @@ export function keepCopies(medium: Medium) {
     if (both.every(({ kind }) => kind === 'missing')) return { records: NO_RECORDS, trouble: null };
     if (both.some(({ kind }) => kind === 'newer')) return { records: NO_RECORDS, trouble: 'newer' };
 
-    const records = salvage(both.flatMap((copy) => ('lists' in copy ? [copy.lists] : [])));
+    const records = salvageFrom(main, spare);
     if (both.some(({ kind }) => kind === 'unreadable')) return { records, trouble: 'unreadable' };
 
     const keepAside = both.flatMap((copy) => (copy.kind === 'damaged' ? [copy.text] : []));
-    const repair = { keepAside, spareIsWhole: spare.kind === 'whole' };
+    const spareIsBetter = spare.kind === 'whole' || recordsIn(spare) > recordsIn(main);
+    const repair = { keepAside, spareIsBetter };
     return { records, trouble: keepAside.length > 0 ? 'damaged' : null, repair };
   }
 
@@ -71,14 +77,17 @@ export function keepCopies(medium: Medium) {
     known = { text, copy: { kind: 'whole', lists: records } };
   }
 
-  /** Makes the main copy whole again, after setting aside each text that it names. */
+  /**
+   * Makes the main copy whole again, after setting aside each text that it names. The better copy
+   * is not touched until the other is whole.
+   */
   function restore(records: Records, repair: NonNullable<Reading['repair']>) {
     for (const text of repair.keepAside) {
       const names = asideNames();
       const kept = names.some((name) => medium.read(name) === text);
       if (!kept) medium.write(asideName(names.length + 1), text);
     }
-    if (repair.spareIsWhole) medium.write(MAIN, formatSave(records));
+    if (repair.spareIsBetter) medium.write(MAIN, formatSave(records));
     else write(records);
   }
 

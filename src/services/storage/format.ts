@@ -14,8 +14,8 @@ export type Parsed =
   | { kind: 'newer' };
 
 /**
- * The text is all ASCII. A file cut off inside a longer character is not UTF-8, and iOS would
- * refuse to read it, so it could be neither kept aside nor repaired.
+ * The text is all ASCII. A file cut off inside a longer character is not UTF-8, so its exact
+ * text could not be kept aside.
  */
 export const formatSave = ({ players, results, mistakes }: Records): string =>
   JSON.stringify({ version: VERSION, players, results, mistakes }).replace(

@@ -35,9 +35,14 @@ export function openStorage(medium: Medium) {
     return { ...records, trouble, keptAside };
   }
 
+  function readToWrite() {
+    const reading = copies.read();
+    if (forbidsWriting(reading.trouble)) throw new Error(`The save is ${reading.trouble}`);
+    return reading;
+  }
+
   function change(edit: (records: Records) => Partial<Records>): Records {
-    const { records, trouble, repair } = copies.read();
-    if (forbidsWriting(trouble)) throw new Error(`The save is ${trouble}`);
+    const { records, repair } = readToWrite();
     if (repair) copies.restore(records, repair);
     const edited = { ...records, ...edit(records) };
     copies.write(edited);
@@ -70,8 +75,8 @@ export function openStorage(medium: Medium) {
 
     /** A damaged text may name a deleted child, or fill the disk, so an adult can erase it. */
     eraseDamaged(): Records {
+      const { records, repair } = readToWrite();
       copies.eraseAside();
-      const { records, repair } = copies.read();
       if (repair) copies.restore(records, { ...repair, keepAside: [] });
       return records;
     },

@@ -1,0 +1,88 @@
+// Stands in for expo-file-system, after its Swift and Kotlin source. Where the two differ, it
+// takes the stricter. Tests put it in place with jest.mock.
+
+/**
+ * `fault` is `{ at, kind, bytes }`. It strikes operation number `at`, counted from 0:
+ * - 'once' fails that operation;
+ * - 'lasting' also fails every later one of its sort, as a full disk fails every write;
+ * - 'kill' stops it and all later ones.
+ * A write that is struck leaves its first `bytes`, or without `bytes` never opens the file.
+ */
+export const disk = {
+  files: new Map(),
+  log: [],
+  fault: null,
+  /** A new process, on a disk that holds these files. */
+  start(files = disk.files, fault = null) {
+    Object.assign(disk, { files: new Map(files), log: [], fault });
+  },
+  text: (name) => disk.files.get(name)?.toString(),
+};
+
+function fails(operation, size = 0) {
+  const index = disk.log.push({ operation, size }) - 1;
+  const { fault } = disk;
+  if (!fault || index < fault.at) return false;
+  if (index === fault.at || fault.kind === 'kill') return true;
+  return fault.kind === 'lasting' && operation === disk.log[fault.at].operation;
+}
+
+function perform(operation, existingName) {
+  if (fails(operation)) throw new Error(`${operation} failed`);
+  if (existingName && !disk.files.has(existingName)) throw new Error('path does not exist');
+}
+
+const strictUtf8 = new TextDecoder('utf-8', { fatal: true });
+
+export class File {
+  constructor(_directory, name) {
+    this.name = name;
+  }
+
+  /** Neither platform throws here: a check that fails answers false. */
+  get exists() {
+    return !fails('exists') && disk.files.has(this.name);
+  }
+
+  bytesSync() {
+    perform('read', this.name);
+    return disk.files.get(this.name);
+  }
+
+  /** iOS refuses bytes that are not UTF-8. */
+  textSync() {
+    return strictUtf8.decode(this.bytesSync());
+  }
+
+  /** Empties the file, then fills it. */
+  write(text) {
+    const content = Buffer.from(text);
+    if (!fails('write', content.length)) return void disk.files.set(this.name, content);
+    const { at, kind, bytes } = disk.fault;
+    const dead = kind === 'kill' && disk.log.length - 1 > at;
+    if (!dead && bytes !== undefined) disk.files.set(this.name, content.subarray(0, bytes));
+    throw new Error('write failed');
+  }
+
+  delete() {
+    perform('delete', this.name);
+    disk.files.delete(this.name);
+  }
+
+  move(destination) {
+    perform('move', this.name);
+    if (disk.files.has(destination.name)) throw new Error('destination already exists');
+    disk.files.set(destination.name, disk.files.get(this.name));
+    disk.files.delete(this.name);
+    this.name = destination.name;
+  }
+}
+
+export const Paths = {
+  document: {
+    list() {
+      perform('list');
+      return [...disk.files.keys()].map((name) => new File(this, name));
+    },
+  },
+};
