@@ -44,9 +44,14 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
     diagnostics.report('storage', { reason });
   }
 
+  // A trouble that lasts is met at every read, and signalled only at the first.
+  let lasting: Trouble | null = null;
+
   function reload() {
     const { trouble, keptAside, ...records } = storage.loadAll();
-    if (trouble && trouble !== state.blocked) signal(trouble);
+    if (trouble && trouble !== lasting) signal(trouble);
+    const repaired = trouble === 'damaged' && keptAside;
+    lasting = repaired ? null : trouble;
     // A read that fails in the middle of a lesson must not empty the screen.
     const keepShown = trouble === 'unreadable' && state.players.length > 0;
     update({

@@ -1,0 +1,169 @@
+import { localDiagnostics } from '@/services/diagnostics/events';
+import { openStorage } from '@/services/storage';
+import { memoryMedium } from '@/services/storage/standIns';
+import { aMistake, aPlayer, aResult, aSave } from '@testing/records';
+import { openSaveStore } from '../saveStore';
+
+const MAIN = 'subtraction-save';
+const SPARE = 'subtraction-spare';
+const SAVE = JSON.stringify(
+  aSave({ results: [aResult({ attempts: 5 })], mistakes: [aMistake({ wrongCount: 5 })] }),
+);
+const saved = (main = SAVE) => new Map(Object.entries({ [MAIN]: main, [SPARE]: SAVE }));
+
+/** A running app. `failing` holds how many of the next calls of each sort throw. */
+function tab(texts = saved(), failing = {}) {
+  const memory = memoryMedium(texts);
+  const mayFail = (sort) => {
+    if (failing[sort]-- > 0) throw new Error(`Failed: ${sort}`);
+  };
+  const watchers = new Set();
+  const medium = {
+    ...memory,
+    read(name) {
+      mayFail('reads');
+      return memory.read(name);
+    },
+    write(name, text) {
+      mayFail('writes');
+      memory.write(name, text);
+      if (name === MAIN) mayFail('afterLanding');
+    },
+    watch(onChange) {
+      watchers.add(onChange);
+      return () => watchers.delete(onChange);
+    },
+  };
+  const codes = [];
+  const store = openSaveStore(openStorage(medium), localDiagnostics(codes));
+  const notify = () => watchers.forEach((watcher) => watcher());
+  return { store, state: store.getState, codes, failing, texts, notify };
+}
+
+const miss = (store) =>
+  store.saveMistake('mila', ([old]) => aMistake({ wrongCount: (old?.wrongCount ?? 0) + 1 }));
+const finish = (store) =>
+  store.saveResult('mila', ([old]) => aResult({ attempts: (old?.attempts ?? 0) + 1 }));
+
+describe.each([
+  ['a mistake', miss, ({ mistakes }) => mistakes[0].wrongCount],
+  ['an attempt', finish, ({ results }) => results[0].attempts],
+])('%s', (_, add, countIn) => {
+  const shownAndSaved = ({ state, texts }) => [countIn(state()), countIn(tab(texts).state())];
+
+  test('is saved with no signal', () => {
+    const app = tab();
+    expect(add(app.store)).toBe(true);
+    expect(shownAndSaved(app)).toEqual([6, 6]);
+    expect(app.state()).toMatchObject({ faultCount: 0, writeFault: null });
+    expect(app.codes).toEqual([]);
+  });
+
+  test.each(['writes', 'afterLanding'])('is counted once when a try fails (%s)', (sort) => {
+    const app = tab(saved(), { [sort]: 1 });
+    expect(add(app.store)).toBe(true);
+    expect(shownAndSaved(app)).toEqual([6, 6]);
+    expect(app.state()).toMatchObject({ faultCount: 1, writeFault: 'write-retried' });
+    expect(app.codes).toEqual(['storage/write-retried']);
+  });
+
+  test('is all that is lost when the one retry fails too', () => {
+    const app = tab(saved(), { writes: 2 });
+    expect(add(app.store)).toBe(false);
+    expect(app.texts).toEqual(saved());
+    expect(shownAndSaved(app)).toEqual([5, 5]);
+    expect(app.codes).toEqual(['storage/write-failed']);
+    expect(add(app.store)).toBe(true);
+    expect(shownAndSaved(app)).toEqual([6, 6]);
+  });
+
+  test.each([1, 2, 3, 4, 5, 6])('never lowers its record when %i reads fail', (reads) => {
+    const app = tab();
+    const shown = [];
+    app.store.subscribe(() => shown.push(countIn(app.state())));
+    app.failing.reads = reads;
+    const count = add(app.store) ? 6 : 5;
+    expect(Math.min(...shown)).toBe(5);
+    expect(shownAndSaved(app)).toEqual([count, count]);
+    expect(app.codes.filter((code) => code === 'storage/unreadable')).toHaveLength(1);
+  });
+
+  test('from a stale tab adds to what the other tab saved', () => {
+    const first = tab();
+    const stale = tab(first.texts);
+    add(first.store);
+    first.store.savePlayer(aPlayer({ id: 'omar' }));
+    add(stale.store);
+    expect(shownAndSaved(stale)).toEqual([7, 7]);
+    expect(stale.state().players).toHaveLength(2);
+  });
+
+  test('that starts while another is being saved lands too', () => {
+    const app = tab();
+    const stop = app.store.subscribe(() => {
+      stop();
+      add(app.store);
+    });
+    add(app.store);
+    expect(shownAndSaved(app)).toEqual([7, 7]);
+  });
+
+  test('does not bring back a player deleted in another tab', () => {
+    const stale = tab();
+    tab(stale.texts).store.deletePlayer('mila');
+    add(stale.store);
+    expect([...stale.texts.values()].join()).not.toContain('mila');
+  });
+});
+
+test('a lost change is still told after a later one is retried', () => {
+  const { store, state } = tab(saved(), { writes: 3 });
+  expect([miss(store), miss(store)]).toEqual([false, true]);
+  expect(state()).toMatchObject({ faultCount: 2, writeFault: 'write-failed' });
+});
+
+test('a watching tab follows the other', () => {
+  const { store, state, texts, notify } = tab();
+  store.watch();
+  tab(texts).store.resetScores('mila');
+  notify();
+  expect(state().results).toEqual([]);
+});
+
+test('a newer save blocks every change', () => {
+  const { store, state, texts, codes } = tab(saved('{"version":2}'));
+  expect(store.savePlayer(aPlayer())).toBe(false);
+  expect(state().blocked).toBe('newer');
+  expect(texts).toEqual(saved('{"version":2}'));
+  expect(codes).toEqual(['storage/newer', 'storage/write-failed']);
+});
+
+test('a save that could not be read at the start is picked up once it can be', () => {
+  const { store, state } = tab(saved(), { reads: 2 });
+  expect(state()).toMatchObject({ blocked: 'unreadable', players: [] });
+  store.savePlayer(aPlayer({ id: 'omar' }));
+  expect(state()).toMatchObject({ blocked: null, players: [{ id: 'mila' }, { id: 'omar' }] });
+});
+
+test('damage is signalled once, and told at every start until it is erased', () => {
+  const { codes, texts } = tab(saved('{'));
+  expect(codes).toEqual(['storage/damaged']);
+  const later = tab(texts);
+  expect(later.state()).toMatchObject({ damaged: true, faultCount: 0 });
+  later.store.eraseDamaged();
+  expect(later.state().damaged).toBe(false);
+  expect(texts).toEqual(saved());
+});
+
+test('damage that a full disk keeps from being repaired is reported once', () => {
+  const { store, codes } = tab(saved('{'), { writes: Infinity });
+  miss(store);
+  expect(codes).toEqual(['storage/damaged', 'storage/write-failed']);
+});
+
+test('new damage after a repair is reported anew', () => {
+  const { store, codes, texts } = tab(saved('{'));
+  texts.set(MAIN, '[');
+  miss(store);
+  expect(codes).toEqual(['storage/damaged', 'storage/damaged']);
+});
