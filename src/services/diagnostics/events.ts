@@ -20,9 +20,13 @@ const CODES = Object.entries(REASONS).flatMap(([event, reasons]) =>
 
 /** `deliver` gets an entry of the list above and never a caller's value, so nothing can leak. */
 export const reportingTo = (deliver: (code: Code) => void): Diagnostics => ({
-  report(event, { reason }) {
-    const code = CODES.find((known) => known === `${event}/${reason}`);
-    if (code) deliver(code);
+  report(event, props) {
+    try {
+      const code = CODES.find((known) => known === `${event}/${props.reason}`);
+      if (code) deliver(code);
+    } catch {
+      // Callers are already dealing with a fault, and must not be handed another.
+    }
   },
 });
 

@@ -1,0 +1,93 @@
+import { postingDiagnostics } from '../post';
+
+const ENDPOINT = 'https://diagnostics.invalid/report';
+const sendingTo = (endpoint) =>
+  postingDiagnostics({ endpoint, appVersion: '1.2.3', platform: 'ios' });
+const { report } = sendingTo(ENDPOINT);
+const bodyOf = (code) => `{"appVersion":"1.2.3","platform":"ios","code":"${code}"}`;
+
+let fetch;
+beforeEach(() => {
+  jest.useFakeTimers();
+  fetch = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('a report is one POST of version, platform and code, with no cookie or referrer', () => {
+  expect(report('storage', { reason: 'damaged' })).toBeUndefined();
+  expect(fetch).toHaveBeenCalledTimes(1);
+  expect(fetch).toHaveBeenCalledWith(ENDPOINT, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: bodyOf('storage/damaged'),
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+    redirect: 'error',
+    signal: expect.any(AbortSignal),
+  });
+});
+
+test.each([
+  undefined,
+  null,
+  '',
+  {},
+  'http://a.invalid',
+  '//a.invalid',
+  'http://a.invalid/https://',
+])('nothing is sent to the endpoint %p', (endpoint) => {
+  sendingTo(endpoint).report('crash', { reason: 'screen' });
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('no endpoint ships', () => {
+  expect(require('../../../../app.json').expo.extra.diagnosticsEndpoint).toBe('');
+});
+
+test('nothing but the code is taken from the props', () => {
+  report('crash', { reason: 'screen', name: 'Mila', code: 'Mila', error: new Error('Mila') });
+  report('crash', { reason: { toString: () => 'screen', toJSON: () => 'Mila' } });
+  const body = bodyOf('crash/screen');
+  expect(fetch.mock.calls.map(([, options]) => options.body)).toEqual([body, body]);
+});
+
+test.each([
+  ['crash', { reason: 'Mila' }],
+  ['crash', { reason: 'screen Mila' }],
+  ['crash', { reason: 'damaged' }],
+  ['Mila', { reason: 'screen' }],
+  ['crash', { reason: Symbol('Mila') }],
+  ['crash', undefined],
+])('%s with %p is not on the list, and is dropped quietly', (event, props) => {
+  report(event, props);
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('a report with no answer is dropped after 5 seconds', () => {
+  fetch.mockReturnValue(new Promise(() => {}));
+  report('asset', { reason: 'font' });
+  const { signal } = fetch.mock.calls[0][1];
+  jest.advanceTimersByTime(4999);
+  expect(signal.aborted).toBe(false);
+  jest.advanceTimersByTime(1);
+  expect(signal.aborted).toBe(true);
+});
+
+test.each([
+  ['is refused', () => Promise.resolve({ ok: false, status: 500 })],
+  ['rejects', () => Promise.reject(new Error('Offline'))],
+  [
+    'throws',
+    () => {
+      throw new Error('Bad address');
+    },
+  ],
+])('a request that %s never reaches the caller, and is not repeated', async (_, answer) => {
+  fetch.mockImplementation(answer);
+  expect(() => report('asset', { reason: 'sound' })).not.toThrow();
+  await jest.runAllTimersAsync();
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
