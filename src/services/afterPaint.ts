@@ -1,18 +1,23 @@
 import { AppState } from 'react-native';
 
+/** A covered window gets few frames or none. */
+const LONGEST_WAIT_MS = 250;
+
 /**
- * Runs slow work once the frame being prepared is on screen. An app that is leaving the screen
- * gets no more frames and may be killed, so then the work runs at once.
+ * Runs slow work once the frame being prepared is on screen. An app that is leaving the screen may
+ * be killed before its next frame, so then the work runs at once.
  */
 export function afterPaint(work: () => void) {
   let done = false;
   const leaving = AppState.addEventListener('change', run);
+  const timer = setTimeout(run, LONGEST_WAIT_MS);
   requestAnimationFrame(() => setTimeout(run));
 
   function run() {
     if (done) return;
     done = true;
     leaving.remove();
+    clearTimeout(timer);
     work();
   }
 }
