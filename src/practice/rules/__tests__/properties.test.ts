@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '@testing/random';
 import { ALL_TASKS, upTo } from '@testing/records';
 import * as rules from '..';

@@ -1,0 +1,25 @@
+import { palette, tones } from '../theme';
+
+/** WCAG 2's relative luminance. */
+function luminance(colour) {
+  const [r, g, b] = colour.match(/\w\w/g).map((hex) => {
+    const level = parseInt(hex, 16) / 255;
+    return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * r + 0.7152 * g + 0.0722 * b;
+}
+
+const { canvas, card, grass } = palette;
+
+test.each([
+  ['ink', [canvas, grass, ...Object.values(tones).flatMap(({ face, tint }) => [face, tint])]],
+  ['softInk', [canvas, card, tones.resting.face]],
+  ['unknown', [card]],
+  ['right', [card, tones.green.tint]],
+  ['wrong', [canvas, card]],
+])('%s text has 4.5:1 contrast on each ground that it is set on', (text, grounds) => {
+  const ratios = grounds.map(
+    (ground) => (luminance(ground) + 0.05) / (luminance(palette[text]) + 0.05),
+  );
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+});
