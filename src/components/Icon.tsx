@@ -8,7 +8,6 @@ const ICONS = {
   add: ['plus', '+'],
   alert: ['exclamation-triangle', '!'],
   back: ['arrow-left', '←'],
-  ban: ['ban', '∅'],
   book: ['book', '≡'],
   check: ['check', '✓'],
   cross: ['times', '✕'],

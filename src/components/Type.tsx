@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     writingDirection: 'ltr',
     includeFontPadding: false,
   },
-  words: { fontFamily: bodyFont, color: palette.ink, flexShrink: 1 },
+  words: { fontFamily: bodyFont, color: palette.ink, flexShrink: 1, minWidth: 0 },
   heading: { fontFamily: family(typeface.display), fontSize: 22 },
   label: { fontFamily: family(typeface.display), fontSize: 17 },
   body: { fontSize: 16 },

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   group: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  name: { flex: 1, fontSize: 18 },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  name: { flex: 1, fontSize: 18, textAlign: 'left' },
 });

@@ -5,6 +5,7 @@ import { Picture } from '@/components/Picture';
 import { Screen } from '@/components/Screen';
 import { Numeral } from '@/components/Type';
 import { useStage } from '@/components/useStage';
+import { animalTones } from '@/constants/art';
 import { space } from '@/constants/theme';
 import { PlayerTag } from '@/players/PlayerTag';
 import { levelAnimal } from '@/practice/components/animals';
@@ -46,6 +47,7 @@ export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route
               next?.level === level && next.game === game,
             )}
             offersNoHelp={offersNoHelp(results, { level, game })}
+            tone={animalTones[levelAnimal(level)]}
             size={cell}
             onPlay={(helpMode) => navigation.navigate('Play', { playerId, level, game, helpMode })}
           />

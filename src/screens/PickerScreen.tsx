@@ -31,7 +31,8 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>) {
   );
 
   const room = width - SCROLL_BAR + gap;
-  const columns = Math.max(2, Math.floor(room / ((players.length < 4 ? 170 : 124) + 2 * gap)));
+  const leastWidth = Math.min(height * 0.45, players.length < 4 ? 220 : 140);
+  const columns = Math.max(2, Math.floor(room / (leastWidth + gap)));
   const tileWidth = Math.floor(room / columns - gap);
 
   const add = (size: number) => (

@@ -54,14 +54,17 @@ export const PlayScreen = forPlayer<'Play'>(function Play({ navigation, route, p
         />
       }
       title={
-        <Meter
-          testID="progress"
-          label="Tasks done"
-          percent={Math.round(100 * shareDone(run))}
-          width={Math.min(width - 2 * (control + gap), 720)}
-          height={20}
-          color={tones.green.face}
-        />
+        // It leaves room on its right for the error icon.
+        <View style={styles.progress}>
+          <Meter
+            testID="progress"
+            label="Tasks done"
+            percent={Math.round(100 * shareDone(run))}
+            width={width - 2 * (control + gap)}
+            height={20}
+            color={tones.green.face}
+          />
+        </View>
       }
       cover={
         paused && (
@@ -88,5 +91,6 @@ export const PlayScreen = forPlayer<'Play'>(function Play({ navigation, route, p
 
 const styles = StyleSheet.create({
   bands: { flex: 1, alignSelf: 'center', justifyContent: 'center' },
+  progress: { flex: 1 },
   hidden: { display: 'none' },
 });

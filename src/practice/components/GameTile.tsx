@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/Board';
-import { Icon } from '@/components/Icon';
-import { Picture } from '@/components/Picture';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
 import { Numeral } from '@/components/Type';
-import { palette, radius, space, target, tones } from '@/constants/theme';
+import { palette, radius, space, target, type Tone } from '@/constants/theme';
+import { NoAnimals } from './NoAnimals';
 import { StandingMark, standingTones, type Standing } from './Standing';
 import { Stars, starsLabel } from './Stars';
 
@@ -14,18 +13,27 @@ interface Props {
   stars: number;
   standing: Standing;
   offersNoHelp: boolean;
+  /** The level's colour, which binds a game and its "no animals" button into one tile. */
+  tone: Tone;
   size: Size;
   onPlay: (helpMode: boolean) => void;
 }
 
-export function GameTile({ game, stars, standing, offersNoHelp, size, onPlay }: Props) {
+export function GameTile({ game, stars, standing, offersNoHelp, tone, size, onPlay }: Props) {
   const locked = standing === 'locked';
   const wide = size.width > size.height;
   const side = Math.max(target.least, Math.min(80, Math.max(size.width, size.height) * 0.28));
   const unit = Math.min(size.width * 0.3, size.height * 0.4, Math.max(size.width, size.height) / 6);
 
   return (
-    <View style={[size, styles.tile, wide && styles.row]}>
+    <View
+      style={[
+        size,
+        styles.tile,
+        wide && styles.row,
+        offersNoHelp && { backgroundColor: tone.face },
+      ]}
+    >
       <Tappable
         testID={`game-${game}`}
         label={`Game ${game}, ${locked ? 'locked' : starsLabel(stars)}`}
@@ -34,7 +42,11 @@ export function GameTile({ game, stars, standing, offersNoHelp, size, onPlay }: 
         onPress={() => onPlay(true)}
       >
         {({ pressed }) => (
-          <Raised tone={standingTones[standing]} pressed={pressed} corner={radius.card}>
+          <Raised
+            tone={offersNoHelp ? { ...tone, face: palette.card } : standingTones[standing]}
+            pressed={pressed}
+            corner={radius.card}
+          >
             <View style={[styles.row, styles.heading]}>
               <Numeral size={unit * 1.12} color={locked ? palette.softInk : palette.ink}>
                 {game}
@@ -55,11 +67,8 @@ export function GameTile({ game, stars, standing, offersNoHelp, size, onPlay }: 
           onPress={() => onPlay(false)}
         >
           {({ pressed }) => (
-            <Raised tone={NO_HELP_TONE} pressed={pressed}>
-              <Picture name="elephant" size={side * 0.52} />
-              <View style={styles.over}>
-                <Icon name="ban" size={side * 0.84} color={palette.wrong} />
-              </View>
+            <Raised tone={{ ...tone, face: tone.tint }} pressed={pressed} corner={radius.card}>
+              <NoAnimals size={side * 0.74} />
             </Raised>
           )}
         </Tappable>
@@ -68,14 +77,11 @@ export function GameTile({ game, stars, standing, offersNoHelp, size, onPlay }: 
   );
 }
 
-const NO_HELP_TONE = { ...tones.purple, face: tones.purple.tint, edge: tones.purple.face };
-
 const styles = StyleSheet.create({
-  tile: { gap: space.xs },
+  tile: { gap: 3, borderRadius: radius.card },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   heading: { alignItems: 'center', gap: space.sm },
   stars: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.round },
   plate: { backgroundColor: palette.card },
-  over: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
 });

@@ -28,12 +28,7 @@ export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
     width: size.width - 2 * PADDING,
     height: size.height - EDGE_DEPTH - 2 * PADDING - footer,
   };
-  // As large as the herd can be in one, two or three rows.
-  const animalSize = Math.max(
-    ...[1, 2, 3].map((rows) =>
-      Math.min((frame.width - 8) / Math.ceil(level / rows), (frame.height - 6) / rows),
-    ),
-  );
+  const herd = largestHerd(level, frame);
 
   return (
     <Tappable
@@ -52,11 +47,13 @@ export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
               { backgroundColor: (locked ? tones.resting : animalTones[animal]).tint },
             ]}
           >
-            {span(1, level).map((count) => (
-              <View key={count} style={locked && styles.faded}>
-                <Picture name={animal} size={Math.floor(animalSize)} />
-              </View>
-            ))}
+            <View
+              style={[styles.herd, { width: herd.columns * herd.size + 1 }, locked && styles.faded]}
+            >
+              {span(1, level).map((count) => (
+                <Picture key={count} name={animal} size={herd.size} />
+              ))}
+            </View>
           </View>
           <View style={[styles.footer, { width: frame.width - 8, height: footer }]}>
             <Numeral size={footer * 0.78} style={{ width: footer * 0.9 }}>
@@ -71,14 +68,18 @@ export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
   );
 }
 
+/** Of one, two or three rows, the arrangement in which the animals are largest. */
+const largestHerd = (count: number, { width, height }: Size) =>
+  [1, 2, 3]
+    .map((rows) => {
+      const columns = Math.ceil(count / rows);
+      return { columns, size: Math.floor(Math.min((width - 8) / columns, (height - 6) / rows)) };
+    })
+    .reduce((best, herd) => (herd.size > best.size ? herd : best));
+
 const styles = StyleSheet.create({
-  frame: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.frame,
-  },
+  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.frame },
+  herd: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   faded: { opacity: 0.45 },
   footer: {
     flexDirection: 'row',

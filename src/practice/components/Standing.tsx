@@ -8,7 +8,7 @@ export type Standing = 'locked' | 'open' | 'next';
 export const standingTones: Record<Standing, Tone> = {
   locked: tones.resting,
   open: tones.plain,
-  next: tones.green,
+  next: { ...tones.green, face: palette.grass },
 };
 
 export const standingOf = (open: boolean, next: boolean): Standing =>

@@ -24,13 +24,14 @@ const lineLength = (minuend: number) => (minuend < 10 ? 3.6 : 4.05);
 export function TaskCard({ showing, layout }: { showing: Showing; layout: PlayLayout }) {
   const { task, kind } = showing;
   const { width, taskHeight: height, perRow } = layout;
-  const size = Math.floor(Math.min(height * 0.8, width / 4.7));
+  // The check goes beside the task in landscape, and below it in portrait.
+  const size = Math.floor(Math.min(height * 0.82, width / (perRow === 10 ? 6.4 : 4.6)));
   // Set from the left rather than centred, so that nothing shifts when the "?" becomes a digit.
   const indent = (width - size * lineLength(task.minuend)) / 2;
   const check = size * (perRow === 10 ? 0.8 : 0.7);
   const besideOrBelow =
     perRow === 10
-      ? { left: width - indent + Math.min(check * 0.4, (indent - check) / 2) }
+      ? { left: width - indent + check * 0.2 }
       : {
           left: (width - check) / 2,
           bottom: Math.max(-check / 4, (height - size) / 4 - check / 2),
