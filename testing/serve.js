@@ -8,26 +8,34 @@ const TYPES = {
   '.html': 'text/html',
   '.js': 'text/javascript',
   '.css': 'text/css',
+  '.json': 'application/json',
   '.png': 'image/png',
   '.ttf': 'font/ttf',
   '.wav': 'audio/wav',
 };
+
+function read(path) {
+  const plain = readFileSync(path);
+  return { plain, gzip: gzipSync(plain) };
+}
 
 /** Serves a web export on a free loopback port, gzipped, and never from the browser's cache. */
 async function serve(folder) {
   const files = new Map(
     readdirSync(folder, { recursive: true })
       .filter((path) => statSync(join(folder, path)).isFile())
-      .map((path) => [`/${path.replaceAll(sep, '/')}`, gzipSync(readFileSync(join(folder, path)))]),
+      .map((path) => [`/${path.replaceAll(sep, '/')}`, read(join(folder, path))]),
   );
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://localhost');
     const path = pathname === '/' ? '/index.html' : decodeURIComponent(pathname);
-    const body = files.get(path);
-    if (!body) return response.writeHead(404).end();
+    if (!files.has(path)) return response.writeHead(404).end();
+    // A browser asks for sound as it is.
+    const gzip = /gzip/.test(request.headers['accept-encoding'] ?? '');
+    const body = files.get(path)[gzip ? 'gzip' : 'plain'];
     response.writeHead(200, {
       'Content-Type': TYPES[extname(path)] ?? 'application/octet-stream',
-      'Content-Encoding': 'gzip',
+      ...(gzip && { 'Content-Encoding': 'gzip' }),
       'Content-Length': body.length,
       'Cache-Control': 'no-cache',
     });

@@ -1,0 +1,134 @@
+const { test: base, expect } = require('@playwright/test');
+const { serve } = require('../testing/serve');
+
+const SAVE_KEY = 'subtraction-save';
+
+/** Uses the built app as a person does: by touch, and only what is on screen. */
+function drive(page, url) {
+  const el = (id) => page.getByTestId(id).filter({ visible: true });
+  const ready = (id) => expect(el(id).first()).toBeEnabled();
+  const tap = (id) => el(id).first().tap();
+  const on = (screen) => expect(el(`screen-${screen}`)).toBeVisible();
+  const numbersIn = async (id) => (await el(id).textContent()).match(/\d+/g).map(Number);
+
+  const app = {
+    page,
+    el,
+    ready,
+    tap,
+    on,
+
+    /** Opens the app, on a device that holds this save (an object or a text) if one is given. */
+    async open(save) {
+      if (save !== undefined) {
+        // Any page of the site can reach its storage, and this one runs none of the app.
+        await page.goto(`${url}/metadata.json`);
+        await app.storeText(typeof save === 'string' ? save : JSON.stringify(save));
+      }
+      await page.goto(url);
+      await on('picker');
+    },
+    storeText: (text) =>
+      page.evaluate(([key, text]) => localStorage.setItem(key, text), [SAVE_KEY, text]),
+    stored: () => page.evaluate(() => ({ ...localStorage })),
+    saved: async () => JSON.parse((await app.stored())[SAVE_KEY]),
+
+    async passGate(right = true) {
+      const [a, b] = await numbersIn('gate-problem');
+      await el('gate-choice')
+        .filter({ [right ? 'hasText' : 'hasNotText']: `${a * b}` })
+        .first()
+        .tap();
+    },
+    async manage() {
+      await tap('open-players');
+      await app.passGate();
+      await on('players');
+    },
+    async openLevel(level, player = 0) {
+      await el('player-tile').nth(player).tap();
+      await tap(`level-${level}`);
+      await on('games');
+    },
+    async start(save, level = 1, tile = 'game-1') {
+      await app.open(save);
+      await app.openLevel(level);
+      await tap(tile);
+      await ready('key-1');
+    },
+
+    /** Waits for a question, and gives its key, its answer and a wrong one. */
+    async question() {
+      await ready('key-1');
+      const [a, b] = await numbersIn('task');
+      return { key: `${a}-${b}`, a, b, right: `key-${a - b}`, wrong: `key-${a - b + 1}` };
+    },
+    async answer(right = true) {
+      const question = await app.question();
+      await tap(right ? question.right : question.wrong);
+      return question.key;
+    },
+    /** Plays to the Result screen, and lists what was asked. `misses` says which answers are wrong. */
+    async finish(misses = () => false) {
+      const asked = [];
+      for (;;) {
+        await el('key-1')
+          .and(page.locator(':not([aria-disabled])'))
+          .or(el('screen-result'))
+          .waitFor();
+        if (await el('screen-result').isVisible()) return asked;
+        const { key } = await app.question();
+        asked.push(await app.answer(!misses(key, asked)));
+      }
+    },
+
+    async centreOf(id) {
+      const { x, y, width, height } = await el(id).first().boundingBox();
+      return { x: x + width / 2, y: y + height / 2 };
+    },
+    /** Separate fingers, which Playwright's own touchscreen does not have. */
+    async fingers() {
+      const session = await page.context().newCDPSession(page);
+      const touching = new Map();
+      const send = (type, touchPoints) =>
+        session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      const place = (type) => (id, point) =>
+        send(type, [...touching.set(id, { id, ...point }).values()]);
+      return {
+        down: place('touchStart'),
+        move: place('touchMove'),
+        up(id) {
+          const lifted = touching.get(id);
+          touching.delete(id);
+          return send('touchEnd', [lifted]);
+        },
+      };
+    },
+    /** Holds the confirmation's button until it acts. */
+    async confirm() {
+      await ready('confirm');
+      const fingers = await app.fingers();
+      await fingers.down(0, await app.centreOf('confirm'));
+      await expect(el('confirm')).toBeHidden();
+      await fingers.up(0);
+    },
+  };
+  return app;
+}
+
+const test = base.extend({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+    async ({}, provide) => {
+      const site = await serve('dist');
+      await provide(site);
+      site.close();
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ page, site }, provide) => {
+    await provide(drive(page, site.url));
+  },
+});
+
+module.exports = { drive, expect, SAVE_KEY, test };
