@@ -16,7 +16,8 @@ function faultsOn(screen) {
   const name = (node) => node.dataset.testid ?? node.ariaLabel ?? node.textContent;
   const all = [...screen.querySelectorAll('*')].filter((node) => node.checkVisibility());
   const controls = all.filter(
-    (node) => node.matches('[tabindex="0"], input') && !node.closest('[aria-hidden]'),
+    (node) =>
+      node.matches('button, input, [role=radio], [role=link]') && !node.closest('[aria-hidden]'),
   );
   const texts = all.filter(
     (node) => node.matches('[dir=auto]:not(input)') && !node.closest('[aria-hidden]'),

@@ -58,7 +58,7 @@ export function Tappable({
   }, []);
 
   return (
-    <TouchSurface events={events} role={role} disabled={ignoring} {...surface}>
+    <TouchSurface events={events} role={role} disabled={ignoring} focusable={open} {...surface}>
       {children({ pressed, ignoring })}
     </TouchSurface>
   );

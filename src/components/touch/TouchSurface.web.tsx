@@ -15,7 +15,15 @@ const DomView = View as unknown as ComponentType<
  * Pointer events follow each finger by itself. A click will not do: browsers withhold it when a
  * finger slides a little, or while another rests on the screen.
  */
-export function TouchSurface({ events, label, checked, disabled, style, ...view }: SurfaceProps) {
+export function TouchSurface({
+  events,
+  label,
+  checked,
+  disabled,
+  focusable,
+  style,
+  ...view
+}: SurfaceProps) {
   const element = useRef<HTMLElement>(null);
 
   // As a prop this would also disable the element, which drops the keyboard's focus on every answer.
@@ -33,7 +41,7 @@ export function TouchSurface({ events, label, checked, disabled, style, ...view 
   return (
     <DomView
       ref={element}
-      tabIndex={0}
+      tabIndex={focusable ? 0 : -1}
       aria-label={label}
       aria-checked={checked}
       style={[styles.surface, style]}
@@ -50,6 +58,7 @@ export function TouchSurface({ events, label, checked, disabled, style, ...view 
       onPointerCancel={events.cancel}
       onKeyDown={onKey(events.down)}
       onKeyUp={onKey(events.up)}
+      onBlur={events.cancel}
       // A click that counts no presses came from assistive software, not from a pointer.
       onClick={({ detail }) => detail === 0 && events.activate()}
       onContextMenu={(event) => event.preventDefault()}

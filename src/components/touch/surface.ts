@@ -17,6 +17,8 @@ export interface SurfaceProps {
   role: 'button' | 'link' | 'radio';
   checked?: boolean;
   disabled: boolean;
+  /** False under a cover, so that a keyboard goes straight to the cover's controls. */
+  focusable?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
