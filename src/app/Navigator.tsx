@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useEffect, type ReactElement } from 'react';
+import { Suspense, use, useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { IconFontContext } from '@/components/Icon';
 import { palette } from '@/constants/theme';
 import { PickerScreen } from '@/screens/PickerScreen';
 import { afterPaint } from '@/services/afterPaint';
@@ -33,7 +34,11 @@ const whileLoading = ({ children }: { children: ReactElement }) => (
 
 /** There are no deep links, so the gate is the only way to an adult's screen. */
 export function Navigator() {
-  useEffect(() => afterPaint(fetchTheRest), []);
+  // Until the picker has its icons, anything else would compete with them for the network.
+  const drawn = use(IconFontContext) !== 'loading';
+  useEffect(() => {
+    if (drawn) afterPaint(fetchTheRest);
+  }, [drawn]);
 
   return (
     <NavigationContainer theme={theme} direction="ltr" documentTitle={{ enabled: false }}>

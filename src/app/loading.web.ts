@@ -32,17 +32,17 @@ export const later: Record<keyof LaterScreens, ComponentType<object>> = {
 };
 
 /** Held on to, so that the browser keeps them when the network goes. */
-const fetchedPictures: HTMLImageElement[] = [];
+const fetchedPictures = new Map<string, HTMLImageElement>();
 
 /** Fetches all that the first screen did without, so that an open page plays offline. */
 export function fetchTheRest() {
-  if (screens) return;
   download = undefined;
   downloadScreens().catch(() => {
     // A screen that needs this code shows the error, and leaving that screen tries again.
   });
   for (const picture of Object.values(pictures)) {
-    fetchedPictures.push(Object.assign(new Image(), { src: Asset.fromModule(picture).uri }));
+    const src = Asset.fromModule(picture).uri;
+    fetchedPictures.set(src, Object.assign(new Image(), { src }));
   }
 }
 
