@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette, radius, space, target, tones, type Tone } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -19,7 +19,7 @@ interface RoundProps extends ButtonProps {
 }
 
 /** A wordless button. Its label is for screen readers only. */
-export function RoundButton({
+export const RoundButton = memo(function RoundButton({
   size,
   icon,
   tone = tones.plain,
@@ -40,7 +40,7 @@ export function RoundButton({
       )}
     </Tappable>
   );
-}
+});
 
 interface LabelledProps extends ButtonProps {
   icon: IconName;

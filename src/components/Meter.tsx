@@ -1,6 +1,9 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import Bar from 'react-native-progress/Bar';
+import ProgressBar from 'react-native-progress/Bar';
 import { palette } from '@/constants/theme';
+
+const Bar = memo(ProgressBar);
 
 interface Props {
   percent: number;
@@ -12,6 +15,8 @@ interface Props {
 }
 
 export function Meter({ percent, width, height, color, label, testID }: Props) {
+  // The bar moves a frame after the feedback that goes with it, so as not to hold that up.
+  const drawn = useDeferredValue(percent);
   return (
     <View
       accessible
@@ -23,7 +28,7 @@ export function Meter({ percent, width, height, color, label, testID }: Props) {
       aria-valuenow={percent}
     >
       <Bar
-        progress={percent / 100}
+        progress={drawn / 100}
         width={width}
         height={height}
         color={color}

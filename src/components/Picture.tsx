@@ -1,17 +1,15 @@
 import { Image } from 'react-native';
 import { pictures } from '@/constants/art';
 
-interface Props {
+export interface PictureProps {
   name: keyof typeof pictures;
   size: number;
-  testID?: string;
 }
 
-export function Picture({ name, size, testID }: Props) {
+export function Picture({ name, size }: PictureProps) {
   return (
     <Image
       aria-hidden
-      testID={testID}
       source={pictures[name]}
       fadeDuration={0}
       style={{ width: size, height: size }}

@@ -13,6 +13,8 @@ export const palette = {
   sky: '#E0F2FB',
   grass: '#BFE5B0',
   footprint: '#8FBE86',
+  /** The canvas, half transparent, over keys that are ignoring taps. */
+  veil: 'rgba(251, 243, 230, 0.55)',
   scrim: 'rgba(59, 48, 38, 0.45)',
 } as const;
 

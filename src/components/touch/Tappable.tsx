@@ -12,7 +12,7 @@ export interface TappableProps extends Pick<
   onPress?: () => void;
   /** What a screen reader's activation does, if not the same as a tap. */
   onActivate?: () => void;
-  children: (state: { pressed: boolean; ignoring: boolean }) => ReactNode;
+  children: (state: { pressed: boolean }) => ReactNode;
 }
 
 /**
@@ -57,9 +57,12 @@ export function Tappable({
     };
   }, []);
 
+  // Kept as it is when only the zone opens or shuts, which reaches every control at once.
+  const body = useMemo(() => children({ pressed }), [children, pressed]);
+
   return (
     <TouchSurface events={events} role={role} disabled={ignoring} focusable={open} {...surface}>
-      {children({ pressed, ignoring })}
+      {body}
     </TouchSurface>
   );
 }

@@ -30,7 +30,6 @@ export function TouchSurface({ events, label, checked, disabled, ...view }: Surf
     <GestureDetector gesture={tap}>
       <View
         accessible
-        focusable
         aria-label={label}
         aria-checked={checked}
         aria-disabled={disabled}

@@ -18,7 +18,7 @@ export interface SurfaceProps {
   checked?: boolean;
   disabled: boolean;
   /** False under a cover, so that a keyboard goes straight to the cover's controls. */
-  focusable?: boolean;
+  focusable: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { afterPaint } from '@/services/afterPaint';
 import { timestamp } from '@/services/clock';
 import { playChime } from '@/services/sound';
@@ -47,7 +47,8 @@ export function useRun(setup: RunSetup, player: Player) {
   const { kind } = play.phase;
   useEffect(() => {
     if (kind !== 'right' && kind !== 'wrong') return;
-    const timer = setTimeout(() => move(afterFeedback), FEEDBACK_MS[kind]);
+    // As a transition, the next herd is prepared between frames.
+    const timer = setTimeout(() => startTransition(() => move(afterFeedback)), FEEDBACK_MS[kind]);
     return () => clearTimeout(timer);
   }, [kind, move]);
 
