@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { aResult, aSave } from '@testing/records';
+import {
+  answerWrong,
+  count,
+  device,
+  find,
+  finishGame,
+  front,
+  launch,
+  passGate,
+  rightKey,
+  startGame,
+  tap,
+  textOf,
+  wait,
+} from './phone';
+
+test('from a fresh install to stars and an unlocked game, all there after a restart', async () => {
+  const { texts, saved } = await launch();
+  expect(count('open-players')).toBe(0);
+  await tap('add-player');
+  await passGate();
+  fireEvent.changeText(find('name-input'), ' Mila ');
+  for (const id of ['save-player', 'player-tile', 'level-1', 'game-2']) await tap(id);
+  expect(front()).toBe('games');
+
+  await tap('game-1');
+  await answerWrong();
+  await finishGame();
+  expect(find('score-bar')).toHaveAccessibilityValue({ now: 80 });
+  expect(device.replay).toHaveBeenCalledTimes(6);
+  expect(saved()).toMatchObject({
+    players: [{ name: 'Mila' }],
+    results: [{ stars: 2, attempts: 1 }],
+    mistakes: [{ wrongCount: 1 }],
+  });
+
+  screen.unmount();
+  await startGame(undefined, { texts, tile: 'game-2' });
+  expect(front()).toBe('play');
+});
+
+test('two misses leave the next game shut, and retry starts a new run', async () => {
+  await startGame(aSave());
+  await answerWrong();
+  await answerWrong();
+  await finishGame();
+  expect(find('score-bar')).toHaveAccessibilityValue({ now: 60 });
+  expect(count('next')).toBe(0);
+  await tap('retry');
+  expect(find('progress')).toHaveAccessibilityValue({ now: 0 });
+});
+
+test('a replay with no animals earns the third star, and next brings them back', async () => {
+  const { saved } = await startGame(aSave({ results: [aResult()] }), { tile: 'no-help-1' });
+  expect(count(/^animal-/)).toBe(0);
+  await finishGame();
+  expect(saved().results).toMatchObject([{ stars: 3 }]);
+  await tap('next');
+  expect(count('animal-leaving')).toBeGreaterThan(0);
+});
+
+test('feedback comes before the save, and going to the background saves and keeps the run', async () => {
+  const { saved } = await startGame(aSave());
+  await tap(rightKey(), 750);
+  const task = textOf(find('task'));
+  fireEvent(find('key-10'), 'accessibilityTap');
+  expect([count('feedback-wrong'), saved().mistakes]).toEqual([1, []]);
+
+  const announce = (state) =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+  act(() => announce('background'));
+  expect(saved().mistakes).toHaveLength(1);
+  await wait(600_000);
+  act(() => announce('active'));
+  expect(find('progress')).toHaveAccessibilityValue({ now: 20 });
+  expect(textOf(find('task'))).not.toBe(task);
+});
