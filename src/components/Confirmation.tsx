@@ -23,7 +23,7 @@ interface Props {
 export function Confirmation({ question, consequence, verb, onConfirm, onCancel }: Props) {
   return (
     <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-      <Panel role="alertdialog" aria-modal aria-label={question} style={styles.dialog}>
+      <Panel role="alertdialog" aria-label={question} style={styles.dialog}>
         <Words style={styles.question}>{question}</Words>
         <Words>{consequence}</Words>
         <View style={styles.buttons}>

@@ -22,7 +22,7 @@ export function Stepper({ id, label, note, range, value, onChange }: Props) {
         <Words look="label" style={styles.label}>
           {label}
         </Words>
-        <View style={styles.controls}>
+        <View aria-live="polite" style={styles.controls}>
           <RoundButton
             testID={`${id}-minus`}
             label={`Fewer ${label.toLowerCase()}`}
@@ -32,7 +32,7 @@ export function Stepper({ id, label, note, range, value, onChange }: Props) {
             disabled={value <= range.min}
             onPress={() => onChange(value - 1)}
           />
-          <Numeral testID={`${id}-value`} size={30} aria-live="polite" style={styles.value}>
+          <Numeral testID={`${id}-value`} size={30} style={styles.value}>
             {value}
           </Numeral>
           <RoundButton

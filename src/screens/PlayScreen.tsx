@@ -75,7 +75,10 @@ export const PlayScreen = forPlayer<'Play'>(function Play({ navigation, route, p
         )
       }
     >
-      <View style={[styles.bands, { width: layout.width, gap }, paused && styles.hidden]}>
+      <View
+        aria-live="polite"
+        style={[styles.bands, { width: layout.width, gap }, paused && styles.hidden]}
+      >
         {/* A new key plays the entrance and the walk again, for each turn and after a pause. */}
         <View key={`${turn}/${paused}`} style={{ gap }}>
           <TaskCard showing={showing} layout={layout} />

@@ -40,7 +40,7 @@ export function TaskCard({ showing, layout }: { showing: Showing; layout: PlayLa
   return (
     <Panel style={[styles.card, { height }, kind === 'right' && styles.right]}>
       <Motion effect={arrive} reduced={fadeIn} style={{ marginLeft: indent }}>
-        <Numeral testID="task" size={size} aria-live="polite">
+        <Numeral testID="task" size={size}>
           {`${task.minuend} − ${task.subtrahend} = `}
           <Text style={kind === 'asking' ? styles.unknown : styles.known}>
             {kind === 'asking' ? '?' : difference(task)}
