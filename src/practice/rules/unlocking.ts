@@ -10,8 +10,6 @@ const STARS_TO_PASS = 2;
 const isPassed = (results: Results, game: GameId): boolean =>
   starsIn(results, game) >= STARS_TO_PASS;
 
-export const offersNoHelp = isPassed;
-
 export const hasTrophy = (results: Results, level: number): boolean =>
   GAME_NUMBERS.every((game) => isPassed(results, { level, game }));
 
@@ -20,6 +18,9 @@ export const isLevelOpen = (results: Results, level: number): boolean =>
 
 export const isGameOpen = (results: Results, { level, game }: GameId): boolean =>
   isLevelOpen(results, level) && (game === 1 || isPassed(results, { level, game: game - 1 }));
+
+export const offersNoHelp = (results: Results, game: GameId): boolean =>
+  isGameOpen(results, game) && isPassed(results, game);
 
 /** The game after this one, if there is one and it is open. */
 export function openGameAfter(results: Results, { level, game }: GameId): GameId | undefined {

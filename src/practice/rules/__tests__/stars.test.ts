@@ -68,6 +68,10 @@ test.each([
   expect(isGameOpen(results, { level: 1, game: 2 })).toBe(open);
 });
 
+test('no-help mode is no way into a locked game', () => {
+  expect(offersNoHelp([aResult({ game: 2 })], { level: 1, game: 2 })).toBe(false);
+});
+
 test('a trophy and the next level need all nine games', () => {
   const last = { level: 1, game: 9 };
   const gap = passedGames(9).filter((result) => result.game !== 4);
