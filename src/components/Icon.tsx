@@ -38,14 +38,13 @@ interface Props {
   name: IconName;
   size: number;
   color?: string;
-  testID?: string;
 }
 
-export function Icon({ name, size, color = palette.ink, testID }: Props) {
+export function Icon({ name, size, color = palette.ink }: Props) {
   const font = use(IconFontContext);
   const [glyph, standIn] = ICONS[name];
   return (
-    <View aria-hidden testID={testID} style={[styles.box, { minWidth: size, height: size }]}>
+    <View aria-hidden style={[styles.box, { minWidth: size, height: size }]}>
       {font === 'loaded' && <FontAwesome name={glyph} size={size} color={color} />}
       {font === 'failed' && (
         <Text allowFontScaling={false} style={{ color, fontSize: size, lineHeight: size }}>

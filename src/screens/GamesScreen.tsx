@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Back } from '@/components/Back';
 import { Board } from '@/components/Board';
 import { Picture } from '@/components/Picture';
-import { Screen } from '@/components/Screen';
 import { Numeral } from '@/components/Type';
 import { useStage } from '@/components/useStage';
 import { animalTones } from '@/constants/art';
 import { space } from '@/constants/theme';
-import { PlayerTag } from '@/players/PlayerTag';
+import { OwnedScreen } from '@/players/OwnedScreen';
 import { levelAnimal } from '@/practice/components/animals';
 import { GameTile } from '@/practice/components/GameTile';
 import { standingOf } from '@/practice/components/Standing';
@@ -22,10 +20,9 @@ export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route
   const next = gameToPlay(results);
 
   return (
-    <Screen
+    <OwnedScreen
       testID="screen-games"
-      lead={<Back />}
-      title={<PlayerTag player={player} />}
+      player={player}
       actions={
         <View accessible role="img" aria-label={`Level ${level}`} style={styles.level}>
           <Picture name={levelAnimal(level)} size={control * 0.55} />
@@ -53,7 +50,7 @@ export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route
           />
         )}
       </Board>
-    </Screen>
+    </OwnedScreen>
   );
 });
 

@@ -1,10 +1,8 @@
-import { Back } from '@/components/Back';
 import { Board } from '@/components/Board';
 import { RoundButton } from '@/components/Buttons';
 import { Picture } from '@/components/Picture';
-import { Screen } from '@/components/Screen';
 import { useStage } from '@/components/useStage';
-import { PlayerTag } from '@/players/PlayerTag';
+import { OwnedScreen } from '@/players/OwnedScreen';
 import { LevelBadge } from '@/practice/components/LevelBadge';
 import { standingOf } from '@/practice/components/Standing';
 import { gameToPlay, hasTrophy, isLevelOpen, LEVELS } from '@/practice/rules';
@@ -18,10 +16,9 @@ export const LevelsScreen = forPlayer<'Levels'>(function Levels({ navigation, pl
   const next = gameToPlay(results);
 
   return (
-    <Screen
+    <OwnedScreen
       testID="screen-levels"
-      lead={<Back />}
-      title={<PlayerTag player={player} />}
+      player={player}
       actions={
         <RoundButton
           testID="open-trophies"
@@ -44,6 +41,6 @@ export const LevelsScreen = forPlayer<'Levels'>(function Levels({ navigation, pl
           />
         )}
       </Board>
-    </Screen>
+    </OwnedScreen>
   );
 });

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Back } from '@/components/Back';
 import { RoundButton } from '@/components/Buttons';
 import { Panel } from '@/components/Panel';
 import { Picture } from '@/components/Picture';
-import { Screen } from '@/components/Screen';
 import { useStage } from '@/components/useStage';
 import { space, target, tones } from '@/constants/theme';
-import { PlayerTag } from '@/players/PlayerTag';
+import { OwnedScreen } from '@/players/OwnedScreen';
 import { ScoreBar } from '@/practice/components/ScoreBar';
 import { Stars, starsLabel } from '@/practice/components/Stars';
 import { hasTrophy, openGameAfter, starsEarned } from '@/practice/rules';
@@ -16,7 +14,7 @@ import { forPlayer } from './forPlayer';
 
 export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, route, player }) {
   const { playerId, level, game, helpMode, score, hadTrophy } = route.params;
-  const { width, height, landscape, gap, control } = useStage();
+  const { width, height, landscape, gap } = useStage();
   const stars = starsEarned(score, helpMode);
   // From the saved results, so that nothing shows as unlocked unless it is.
   const results = useResults(playerId);
@@ -35,12 +33,7 @@ export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, ro
   const barWidth = cardWidth - 2 * space.lg;
 
   return (
-    <Screen
-      testID="screen-result"
-      lead={<Back />}
-      title={<PlayerTag player={player} />}
-      actions={<View style={{ width: control }} />}
-    >
+    <OwnedScreen testID="screen-result" player={player}>
       <View style={[styles.body, landscape && styles.row, { gap: 2 * gap }]}>
         <Panel style={[styles.card, { width: cardWidth }]}>
           <View accessible role="img" aria-label={starsLabel(stars)}>
@@ -81,7 +74,7 @@ export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, ro
           </View>
         </View>
       </View>
-    </Screen>
+    </OwnedScreen>
   );
 });
 

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Back } from '@/components/Back';
 import { Board } from '@/components/Board';
-import { Screen } from '@/components/Screen';
 import { useStage } from '@/components/useStage';
-import { PlayerTag } from '@/players/PlayerTag';
+import { OwnedScreen } from '@/players/OwnedScreen';
 import { DancingZebra } from '@/practice/components/DancingZebra';
 import { Pedestal } from '@/practice/components/Pedestal';
 import { hasTrophy, LEVELS } from '@/practice/rules';
@@ -11,19 +9,14 @@ import { useResults } from '@/state/useSave';
 import { forPlayer } from './forPlayer';
 
 export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }) {
-  const { width, height, landscape, control } = useStage();
+  const { width, height, landscape } = useStage();
   const results = useResults(player.id);
   const dancing = LEVELS.some(({ index }) => hasTrophy(results, index));
   const floor = Math.min(landscape ? width * 0.3 : height * 0.42, width, height);
   const cell = (landscape && dancing ? width - floor : width) / 4.6;
 
   return (
-    <Screen
-      testID="screen-trophies"
-      lead={<Back />}
-      title={<PlayerTag player={player} />}
-      actions={<View style={{ width: control }} />}
-    >
+    <OwnedScreen testID="screen-trophies" player={player}>
       <View style={[styles.body, landscape && styles.row]}>
         {dancing && (
           <View style={[styles.centre, { width: floor, height: floor }]}>
@@ -38,7 +31,7 @@ export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }
           </Board>
         </View>
       </View>
-    </Screen>
+    </OwnedScreen>
   );
 });
 

@@ -1,7 +1,7 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 
 /** Longer than the gap in a child's double tap, which is up to 300 ms. */
-export const SETTLE_MS = 400;
+const SETTLE_MS = 400;
 
 const always = () => true;
 
