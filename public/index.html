@@ -26,10 +26,18 @@
       #root {
         display: flex;
       }
+      #announcer {
+        position: fixed;
+        contain: strict;
+        width: 1px;
+        height: 1px;
+        clip-path: inset(50%);
+      }
     </style>
   </head>
   <body>
     <noscript>Subtraction Learning needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
   </body>
 </html>
