@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { SaveAlertContext } from '@/components/ErrorBadge';
+import { SaveAlertContext } from '@/components/saveAlert';
 import { TouchRoot } from '@/components/touch/TouchSurface';
 import type { SaveStore } from '@/state/saveStore';
 import { SaveContext } from '@/state/useSave';

@@ -4,7 +4,7 @@ import { palette, radius, space, target, tones, type Tone } from '@/constants/th
 import { Icon, type IconName } from './Icon';
 import { Raised } from './Raised';
 import { Tappable, type TappableProps } from './touch/Tappable';
-import { Words } from './Type';
+import { Words } from './Typography';
 
 interface ButtonProps extends Omit<TappableProps, 'children'> {
   tone?: Tone;

@@ -5,7 +5,7 @@ import { palette, space, tones } from '@/constants/theme';
 import { LabelledButton } from './Buttons';
 import { fadeIn, Motion, type Effect } from './Motion';
 import { Panel } from './Panel';
-import { Words } from './Type';
+import { Words } from './Typography';
 
 /** A child who guesses at the gate will get through it, but will not hold a button this long. */
 const HOLD_MS = 1200;

@@ -21,11 +21,13 @@ const ICONS = {
   next: ['arrow-right', '→'],
   pause: ['pause', '‖'],
   play: ['play', '►'],
+  returning: ['refresh', '↺'],
   retry: ['repeat', '↻'],
   star: ['star', '★'],
   starOutline: ['star-o', '☆'],
   subtract: ['minus', '−'],
   trash: ['trash', '✕'],
+  unlocked: ['unlock', '✓'],
 } as const satisfies Record<string, [keyof typeof FontAwesome.glyphMap, string]>;
 
 export type IconName = keyof typeof ICONS;

@@ -2,7 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/theme';
-import { ErrorBadge, SaveAlertContext } from './ErrorBadge';
+import { ErrorBadge } from './ErrorBadge';
+import { SaveAlertContext } from './saveAlert';
 import { TapZone } from './touch/TapZone';
 import { useStage } from './useStage';
 

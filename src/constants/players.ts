@@ -1,16 +1,3 @@
-import type { Avatar } from '@/types/records';
-
-export const AVATARS: readonly Avatar[] = [
-  'zebra',
-  'giraffe',
-  'elephant',
-  'turtle',
-  'duck',
-  'pig',
-  'hedgehog',
-  'cat',
-];
-
 export interface Range {
   min: number;
   max: number;

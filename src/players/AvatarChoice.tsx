@@ -3,9 +3,8 @@ import { Badge } from '@/components/Badge';
 import { Picture } from '@/components/Picture';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
-import { AVATARS } from '@/constants/players';
 import { palette, space, target, tones } from '@/constants/theme';
-import type { Avatar } from '@/types/records';
+import { AVATARS, type Avatar } from '@/types/records';
 
 const HALVES = [AVATARS.slice(0, 4), AVATARS.slice(4)];
 

@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { bodyFont, Words } from '@/components/Type';
+import { bodyFont, Words } from '@/components/Typography';
 import { palette, radius, space, target, tones } from '@/constants/theme';
 
 interface Props {

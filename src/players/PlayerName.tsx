@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Words } from '@/components/Type';
+import { Words } from '@/components/Typography';
 
 /** A name on a child's screen. A long one is set smaller and wraps, and is never cut short. */
 export function PlayerName({ name, size }: { name: string; size: number }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LabelledButton } from '@/components/Buttons';
 import { Panel } from '@/components/Panel';
 import { Picture } from '@/components/Picture';
-import { Words } from '@/components/Type';
+import { Words } from '@/components/Typography';
 import { space, tones } from '@/constants/theme';
 import type { Player } from '@/types/records';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Buttons';
 import { Panel } from '@/components/Panel';
-import { Numeral, Words } from '@/components/Type';
+import { Numeral, Words } from '@/components/Typography';
 import type { Range } from '@/constants/players';
 import { space, target, tones } from '@/constants/theme';
 

@@ -5,7 +5,7 @@ import { newId } from '@/services/ids';
 import { useSave, useSaveStore } from '@/state/useSave';
 import type { Player } from '@/types/records';
 import { checkName } from './name';
-import { FAULT_SENTENCES } from './SaveNotice';
+import { FAULT_SENTENCES } from '@/state/SaveNotice';
 
 const DEVICE_FULL = `A device holds up to ${MOST_PLAYERS} players. Delete one before you add another.`;
 

@@ -4,7 +4,7 @@ import { Back } from '@/components/Back';
 import { LabelledButton } from '@/components/Buttons';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { Words } from '@/components/Type';
+import { Words } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
 import { REPEATS, TASKS_PER_GAME } from '@/constants/players';
 import { tones } from '@/constants/theme';

@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { Board } from '@/components/Board';
 import { Picture } from '@/components/Picture';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
 import { animalTones } from '@/constants/art';
 import { space } from '@/constants/theme';
-import { OwnedScreen } from '@/players/OwnedScreen';
+import { ChildScreen } from '@/players/ChildScreen';
 import { levelAnimal } from '@/practice/components/animals';
 import { GameTile } from '@/practice/components/GameTile';
 import { standingOf } from '@/practice/components/Standing';
 import { GAME_NUMBERS, gameToPlay, isGameOpen, offersNoHelp, starsIn } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
-import { forPlayer } from './forPlayer';
+import { withPlayer } from './withPlayer';
 
-export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route, player }) {
+export const GamesScreen = withPlayer<'Games'>(function Games({ navigation, route, player }) {
   const { control, landscape } = useStage();
   const { playerId, level } = route.params;
   const results = useResults(playerId);
   const next = gameToPlay(results);
 
   return (
-    <OwnedScreen
+    <ChildScreen
       testID="screen-games"
       player={player}
       actions={
@@ -50,7 +50,7 @@ export const GamesScreen = forPlayer<'Games'>(function Games({ navigation, route
           />
         )}
       </Board>
-    </OwnedScreen>
+    </ChildScreen>
   );
 });
 

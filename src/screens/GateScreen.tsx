@@ -5,7 +5,7 @@ import { RoundButton } from '@/components/Buttons';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
 import { palette, radius, space, tones } from '@/constants/theme';
 import { newProblem, type GateProblem } from '@/gate/problem';

@@ -2,21 +2,21 @@ import { Board } from '@/components/Board';
 import { RoundButton } from '@/components/Buttons';
 import { Picture } from '@/components/Picture';
 import { useStage } from '@/components/useStage';
-import { OwnedScreen } from '@/players/OwnedScreen';
+import { ChildScreen } from '@/players/ChildScreen';
 import { LevelBadge } from '@/practice/components/LevelBadge';
 import { standingOf } from '@/practice/components/Standing';
 import { gameToPlay, hasTrophy, isLevelOpen, LEVELS } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
-import { forPlayer } from './forPlayer';
+import { withPlayer } from './withPlayer';
 
-export const LevelsScreen = forPlayer<'Levels'>(function Levels({ navigation, player }) {
+export const LevelsScreen = withPlayer<'Levels'>(function Levels({ navigation, player }) {
   const { landscape, control } = useStage();
   const playerId = player.id;
   const results = useResults(playerId);
   const next = gameToPlay(results);
 
   return (
-    <OwnedScreen
+    <ChildScreen
       testID="screen-levels"
       player={player}
       actions={
@@ -41,6 +41,6 @@ export const LevelsScreen = forPlayer<'Levels'>(function Levels({ navigation, pl
           />
         )}
       </Board>
-    </OwnedScreen>
+    </ChildScreen>
   );
 });

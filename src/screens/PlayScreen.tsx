@@ -10,15 +10,15 @@ import { animalAt } from '@/practice/components/animals';
 import { CountingRow } from '@/practice/components/CountingRow';
 import { Pad } from '@/practice/components/Pad';
 import { PauseCover } from '@/practice/components/PauseCover';
-import { usePlayLayout } from '@/practice/components/playLayout';
+import { usePlayLayout } from '@/practice/hooks/usePlayLayout';
 import { TaskCard } from '@/practice/components/TaskCard';
 import { showingIn } from '@/practice/hooks/play';
 import { useRun } from '@/practice/hooks/useRun';
 import { hasTrophy, isFinished, scoreOf, shareDone } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
-import { forPlayer } from './forPlayer';
+import { withPlayer } from './withPlayer';
 
-export const PlayScreen = forPlayer<'Play'>(function Play({ navigation, route, player }) {
+export const PlayScreen = withPlayer<'Play'>(function Play({ navigation, route, player }) {
   const setup = route.params;
   const { playerId, level, game, helpMode } = setup;
   const { width, gap, control } = useStage();

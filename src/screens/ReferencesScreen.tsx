@@ -5,7 +5,7 @@ import { LabelledButton } from '@/components/Buttons';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
-import { Title, Words } from '@/components/Type';
+import { Title, Words } from '@/components/Typography';
 import { ASSET_CREDITS, SOURCES } from '@/constants/sources';
 import { tones } from '@/constants/theme';
 import { openLink } from '@/services/links';

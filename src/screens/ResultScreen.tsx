@@ -4,15 +4,15 @@ import { Panel } from '@/components/Panel';
 import { Picture } from '@/components/Picture';
 import { useStage } from '@/components/useStage';
 import { space, target, tones } from '@/constants/theme';
-import { OwnedScreen } from '@/players/OwnedScreen';
+import { ChildScreen } from '@/players/ChildScreen';
 import { ScoreBar } from '@/practice/components/ScoreBar';
 import { Stars, starsLabel } from '@/practice/components/Stars';
 import { hasTrophy, openGameAfter, starsEarned } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
 import type { GameId } from '@/types/records';
-import { forPlayer } from './forPlayer';
+import { withPlayer } from './withPlayer';
 
-export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, route, player }) {
+export const ResultScreen = withPlayer<'Result'>(function Result({ navigation, route, player }) {
   const { playerId, level, game, helpMode, score, hadTrophy } = route.params;
   const { width, height, landscape, gap } = useStage();
   const stars = starsEarned(score, helpMode);
@@ -33,7 +33,7 @@ export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, ro
   const barWidth = cardWidth - 2 * space.lg;
 
   return (
-    <OwnedScreen testID="screen-result" player={player}>
+    <ChildScreen testID="screen-result" player={player}>
       <View style={[styles.body, landscape && styles.row, { gap: 2 * gap }]}>
         <Panel style={[styles.card, { width: cardWidth }]}>
           <View accessible role="img" aria-label={starsLabel(stars)}>
@@ -74,7 +74,7 @@ export const ResultScreen = forPlayer<'Result'>(function Result({ navigation, ro
           </View>
         </View>
       </View>
-    </OwnedScreen>
+    </ChildScreen>
   );
 });
 

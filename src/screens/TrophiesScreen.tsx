@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Board } from '@/components/Board';
 import { useStage } from '@/components/useStage';
-import { OwnedScreen } from '@/players/OwnedScreen';
+import { ChildScreen } from '@/players/ChildScreen';
 import { DancingZebra } from '@/practice/components/DancingZebra';
 import { Pedestal } from '@/practice/components/Pedestal';
 import { hasTrophy, LEVELS } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
-import { forPlayer } from './forPlayer';
+import { withPlayer } from './withPlayer';
 
-export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }) {
+export const TrophiesScreen = withPlayer<'Trophies'>(function Trophies({ player }) {
   const { width, height, landscape } = useStage();
   const results = useResults(player.id);
   const dancing = LEVELS.some(({ index }) => hasTrophy(results, index));
@@ -16,7 +16,7 @@ export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }
   const cell = (landscape && dancing ? width - floor : width) / 4.6;
 
   return (
-    <OwnedScreen testID="screen-trophies" player={player}>
+    <ChildScreen testID="screen-trophies" player={player}>
       <View style={[styles.body, landscape && styles.row]}>
         {dancing && (
           <View style={[styles.centre, { width: floor, height: floor }]}>
@@ -31,7 +31,7 @@ export const TrophiesScreen = forPlayer<'Trophies'>(function Trophies({ player }
           </Board>
         </View>
       </View>
-    </OwnedScreen>
+    </ChildScreen>
   );
 });
 

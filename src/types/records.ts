@@ -1,8 +1,18 @@
 /** "5-2" stands for 5 − 2. */
 export type TaskKey = `${number}-${number}`;
 
-export type Avatar =
-  'zebra' | 'giraffe' | 'elephant' | 'turtle' | 'duck' | 'pig' | 'hedgehog' | 'cat';
+export const AVATARS = [
+  'zebra',
+  'giraffe',
+  'elephant',
+  'turtle',
+  'duck',
+  'pig',
+  'hedgehog',
+  'cat',
+] as const;
+
+export type Avatar = (typeof AVATARS)[number];
 
 export interface Player {
   id: string;
@@ -17,12 +27,6 @@ export interface Player {
 export interface GameId {
   level: number;
   game: number;
-}
-
-/** What a run is played as. */
-export interface RunSetup extends GameId {
-  playerId: string;
-  helpMode: boolean;
 }
 
 export interface GameResult extends GameId {

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { RunSetup } from './records';
+import type { RunSetup } from './run';
 
 export type Routes = {
   Picker: undefined;

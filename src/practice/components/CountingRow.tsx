@@ -4,7 +4,7 @@ import { Picture } from '@/components/Picture';
 import { palette, radius } from '@/constants/theme';
 import type { Avatar } from '@/types/records';
 import { difference, span, type Task } from '../rules';
-import type { PlayLayout } from './playLayout';
+import type { PlayLayout } from '../hooks/usePlayLayout';
 import { Walker } from './Walker';
 
 /** Time to see them all before any leave. */

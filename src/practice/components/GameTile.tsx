@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/Board';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { palette, radius, space, target, type Tone } from '@/constants/theme';
 import { NoAnimals } from './NoAnimals';
 import { StandingMark, standingTones, type Standing } from './Standing';

@@ -3,7 +3,7 @@ import type { Size } from '@/components/Board';
 import { Picture } from '@/components/Picture';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { animalTones } from '@/constants/art';
 import { EDGE_DEPTH, radius, tones } from '@/constants/theme';
 import { span } from '../rules';

@@ -5,11 +5,11 @@ import type { Size } from '@/components/Board';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
 import { TapZoneContext } from '@/components/touch/TapZone';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { palette, radius, tones } from '@/constants/theme';
 import type { Showing } from '../hooks/play';
 import { difference, span } from '../rules';
-import type { PlayLayout } from './playLayout';
+import type { PlayLayout } from '../hooks/usePlayLayout';
 
 interface Props {
   showing: Showing;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/components/Board';
 import { Picture } from '@/components/Picture';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { radius, tones } from '@/constants/theme';
 
 interface Props {

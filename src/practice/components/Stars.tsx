@@ -3,7 +3,8 @@ import { css } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { fadeIn, Motion, type Effect } from '@/components/Motion';
 import { palette } from '@/constants/theme';
-import { MOST_STARS, span } from '../rules';
+import { MOST_STARS } from '@/types/limits';
+import { span } from '../rules';
 
 const PLACES = span(1, MOST_STARS);
 

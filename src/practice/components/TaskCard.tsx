@@ -3,11 +3,11 @@ import { css } from 'react-native-reanimated';
 import { Badge } from '@/components/Badge';
 import { fadeIn, Motion, type Effect } from '@/components/Motion';
 import { Panel } from '@/components/Panel';
-import { Numeral } from '@/components/Type';
+import { Numeral } from '@/components/Typography';
 import { palette, tones } from '@/constants/theme';
 import type { Showing } from '../hooks/play';
 import { difference } from '../rules';
-import type { PlayLayout } from './playLayout';
+import type { PlayLayout } from '../hooks/usePlayLayout';
 
 const arrive: Effect = {
   animationName: css.keyframes({

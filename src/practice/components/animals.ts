@@ -1,5 +1,4 @@
-import { AVATARS } from '@/constants/players';
-import type { Avatar } from '@/types/records';
+import { AVATARS, type Avatar } from '@/types/records';
 
 /** Goes round the eight animals. */
 export const animalAt = (index: number): Avatar => AVATARS[index % AVATARS.length] ?? 'zebra';

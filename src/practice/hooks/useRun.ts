@@ -4,7 +4,8 @@ import { timestamp } from '@/services/clock';
 import { playChime } from '@/services/sound';
 import { ownedBy, type SaveStore } from '@/state/saveStore';
 import { useSaveStore } from '@/state/useSave';
-import type { Player, RunSetup } from '@/types/records';
+import type { Player } from '@/types/records';
+import type { RunSetup } from '@/types/run';
 import {
   answer,
   buildGame,

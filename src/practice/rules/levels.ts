@@ -1,3 +1,4 @@
+import { GAMES_PER_LEVEL } from '@/types/limits';
 import type { TaskKey } from '@/types/records';
 import { span, TASKS } from './tasks';
 
@@ -22,8 +23,6 @@ export const LEVELS: readonly Level[] = [
   { index: 7, code: 'CHAMPION', taskPool: minuends(2, 10), mistakeShare: 0.3 },
   { index: 8, code: 'INSANE', taskPool: minuends(2, 10), mistakeShare: 0.5 },
 ];
-
-export const GAMES_PER_LEVEL = 9;
 
 export const GAME_NUMBERS: readonly number[] = span(1, GAMES_PER_LEVEL);
 

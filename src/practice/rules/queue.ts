@@ -1,4 +1,5 @@
-import type { RunSetup, TaskKey } from '@/types/records';
+import type { TaskKey } from '@/types/records';
+import type { RunSetup } from '@/types/run';
 import type { Mistake } from './mistakes';
 import { difference, taskFor } from './tasks';
 

@@ -1,9 +1,8 @@
+import { MOST_STARS } from '@/types/limits';
 import type { RunState } from './queue';
 import { span } from './tasks';
 
 export const PASS_SCORE = 80;
-
-export const MOST_STARS = 3;
 
 /** Only the first appearance of each task counts. */
 export const scoreOf = (run: Pick<RunState, 'firstTryCorrect' | 'firstTryTotal'>): number =>

@@ -1,3 +1,4 @@
+import { TASK_KEYS } from '@/types/limits';
 import type { TaskKey } from '@/types/records';
 
 export interface Task {
@@ -10,14 +11,10 @@ export interface Task {
 export const span = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-/** The 45 subtractions within 1 to 10 that leave at least 1. */
-export const TASKS: readonly Task[] = span(2, 10).flatMap((minuend) =>
-  span(1, minuend - 1).map((subtrahend): Task => ({
-    key: `${minuend}-${subtrahend}`,
-    minuend,
-    subtrahend,
-  })),
-);
+export const TASKS: readonly Task[] = TASK_KEYS.map((key) => {
+  const [minuend = 0, subtrahend = 0] = key.split('-').map(Number);
+  return { key, minuend, subtrahend };
+});
 
 export function taskFor(key: TaskKey): Task {
   const task = TASKS.find((candidate) => candidate.key === key);

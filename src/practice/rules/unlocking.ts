@@ -1,5 +1,6 @@
+import { GAMES_PER_LEVEL, LAST_LEVEL } from '@/types/limits';
 import type { GameId, GameResult } from '@/types/records';
-import { GAME_NUMBERS, GAMES_PER_LEVEL, LEVELS } from './levels';
+import { GAME_NUMBERS, LEVELS } from './levels';
 import { starsIn } from './results';
 
 /** One player's results. Locks and trophies are derived from them and never stored. */
@@ -25,7 +26,7 @@ export const offersNoHelp = (results: Results, game: GameId): boolean =>
 /** The game after this one, if there is one and it is open. */
 export function openGameAfter(results: Results, { level, game }: GameId): GameId | undefined {
   const next = game < GAMES_PER_LEVEL ? { level, game: game + 1 } : { level: level + 1, game: 1 };
-  return next.level <= LEVELS.length && isGameOpen(results, next) ? next : undefined;
+  return next.level <= LAST_LEVEL && isGameOpen(results, next) ? next : undefined;
 }
 
 /** The first game not yet passed, or none when all 72 are. */

@@ -1,5 +1,6 @@
-import { AVATARS, PLAYER_DEFAULTS, REPEATS, TASKS_PER_GAME, type Range } from '@/constants/players';
-import type { GameResult, MistakeEntry, Player } from '@/types/records';
+import { PLAYER_DEFAULTS, REPEATS, TASKS_PER_GAME, type Range } from '@/constants/players';
+import { GAMES_PER_LEVEL, LAST_LEVEL, MOST_STARS, TASK_KEYS } from '@/types/limits';
+import { AVATARS, type GameResult, type MistakeEntry, type Player } from '@/types/records';
 
 type Check = (value: unknown) => boolean;
 
@@ -25,16 +26,16 @@ const count = whole({ min: 0, max: Infinity });
 
 const score = whole({ min: 0, max: 100 });
 
-function taskKey(value: unknown): boolean {
-  const match = typeof value === 'string' && /^([2-9]|10)-([1-9])$/.exec(value);
-  return !!match && Number(match[1]) > Number(match[2]);
-}
+const oneOf =
+  (values: readonly unknown[]): Check =>
+  (value) =>
+    values.includes(value);
 
 export const PLAYER: Schema<Player> = {
   checks: {
     id: text,
     name: text,
-    avatar: (value) => AVATARS.some((avatar) => avatar === value),
+    avatar: oneOf(AVATARS),
     tasksPerGame: whole(TASKS_PER_GAME),
     repeats: whole(REPEATS),
     createdAt: text,
@@ -46,9 +47,9 @@ export const PLAYER: Schema<Player> = {
 export const RESULT: Schema<GameResult> = {
   checks: {
     playerId: text,
-    level: whole({ min: 1, max: 8 }),
-    game: whole({ min: 1, max: 9 }),
-    stars: whole({ min: 0, max: 3 }),
+    level: whole({ min: 1, max: LAST_LEVEL }),
+    game: whole({ min: 1, max: GAMES_PER_LEVEL }),
+    stars: whole({ min: 0, max: MOST_STARS }),
     bestScore: score,
     bestNoHelpScore: (value) => value === null || score(value),
     attempts: count,
@@ -62,7 +63,7 @@ export const RESULT: Schema<GameResult> = {
 export const MISTAKE: Schema<MistakeEntry> = {
   checks: {
     playerId: text,
-    taskKey,
+    taskKey: oneOf(TASK_KEYS),
     wrongCount: whole({ min: 1, max: Infinity }),
     lastWrongAt: text,
   },

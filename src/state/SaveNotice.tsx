@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { LabelledButton } from '@/components/Buttons';
 import { Panel } from '@/components/Panel';
-import { Words } from '@/components/Type';
+import { Words } from '@/components/Typography';
 import { tones } from '@/constants/theme';
 import type { Fault } from '@/state/saveStore';
 import { useSave } from '@/state/useSave';

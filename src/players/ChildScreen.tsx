@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A child's screen, with a way back and a top bar that shows whose it is. */
-export function OwnedScreen({ player, actions, ...screen }: Props) {
+export function ChildScreen({ player, actions, ...screen }: Props) {
   const { control, width } = useStage();
   return (
     <Screen

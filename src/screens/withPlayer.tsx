@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/types/routes';
 type PlayerRoute = 'Levels' | 'Games' | 'Play' | 'Result' | 'Trophies';
 
 /** Gives a screen its player, and leaves for the picker if another tab deletes that player. */
-export function forPlayer<Name extends PlayerRoute>(
+export function withPlayer<Name extends PlayerRoute>(
   Content: ComponentType<ScreenProps<Name> & { player: Player }>,
 ) {
   return function PlayerScreen(props: ScreenProps<Name>) {
