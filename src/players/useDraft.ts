@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { MOST_PLAYERS, PLAYER_DEFAULTS } from '@/constants/players';
 import { timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
+import { useFailureSentence } from '@/state/useFailureSentence';
 import { useSave, useSaveStore } from '@/state/useSave';
 import type { Player } from '@/types/records';
 import { checkName } from './name';
-import { FAULT_SENTENCES } from '@/state/SaveNotice';
 
 const DEVICE_FULL = `A device holds up to ${MOST_PLAYERS} players. Delete one before you add another.`;
 
@@ -18,7 +18,8 @@ export function useDraft(saved: Player | undefined) {
   );
   const [nameRefusal, setNameRefusal] = useState<string>();
   const [failed, setFailed] = useState(false);
-  const blocked = useSave((state) => state.blocked);
+  const failureSentence = useFailureSentence();
+  const [isNew] = useState(!saved);
   const full = useSave(
     ({ players }) => players.length >= MOST_PLAYERS && !players.some(({ id }) => id === draft.id),
   );
@@ -32,7 +33,8 @@ export function useDraft(saved: Player | undefined) {
   function save(): boolean {
     const check = checkName(draft.name);
     if ('refusal' in check) setNameRefusal(check.refusal);
-    return 'name' in check && !full && noting(store.savePlayer({ ...draft, name: check.name }));
+    const put = isNew ? store.addPlayer : store.updatePlayer;
+    return 'name' in check && !full && noting(put({ ...draft, name: check.name }));
   }
 
   function change(fields: Partial<Player>) {
@@ -40,7 +42,7 @@ export function useDraft(saved: Player | undefined) {
     if ('name' in fields) setNameRefusal(undefined);
   }
 
-  const failure = failed ? FAULT_SENTENCES[blocked ?? 'write-failed'] : undefined;
+  const failure = failed ? failureSentence : undefined;
   const problem = full ? DEVICE_FULL : (nameRefusal ?? failure);
   return { draft, change, save, noting, problem, nameRefused: nameRefusal !== undefined };
 }

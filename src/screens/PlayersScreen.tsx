@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Back } from '@/components/Back';
 import { LabelledButton } from '@/components/Buttons';
-import { Confirmation } from '@/components/Confirmation';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { Title } from '@/components/Typography';
@@ -12,47 +11,31 @@ import { PlayerConfirmation } from '@/players/PlayerConfirmation';
 import { PlayerRow } from '@/players/PlayerRow';
 import { SaveNotice } from '@/state/SaveNotice';
 import { useDeletePlayer } from '@/players/useDeletePlayer';
-import { useSave, useSaveStore } from '@/state/useSave';
+import { useSave } from '@/state/useSave';
 import type { ScreenProps } from '@/types/routes';
-
-type Asking = { about: 'player'; id: string } | { about: 'damaged copy' } | null;
 
 export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
   const roomy = useStage().width >= 540;
-  const store = useSaveStore();
   const players = useSave((state) => state.players);
   const deletePlayer = useDeletePlayer();
-  const [asking, setAsking] = useState<Asking>(null);
+  const [chosenId, setChosenId] = useState<string>();
 
   const edit = useCallback(
     (playerId: string) => navigation.navigate('Editor', { playerId }),
     [navigation],
   );
-  const askToDelete = useCallback((id: string) => setAsking({ about: 'player', id }), []);
-  const answers = (act: () => void) => ({
-    onCancel: () => setAsking(null),
-    onConfirm() {
-      setAsking(null);
-      act();
-    },
-  });
 
-  const chosen = asking?.about === 'player' && players.find(({ id }) => id === asking.id);
-  const cover = chosen ? (
+  const chosen = players.find(({ id }) => id === chosenId);
+  const cover = chosen && (
     <PlayerConfirmation
       removal="delete"
       name={chosen.name}
-      {...answers(() => deletePlayer(chosen.id))}
+      onCancel={() => setChosenId(undefined)}
+      onConfirm={() => {
+        setChosenId(undefined);
+        deletePlayer(chosen.id);
+      }}
     />
-  ) : (
-    asking?.about === 'damaged copy' && (
-      <Confirmation
-        question="Erase the damaged copy?"
-        consequence="The players listed here keep their progress. Anything that only the damaged copy holds is lost for good."
-        verb="erase"
-        {...answers(store.eraseDamaged)}
-      />
-    )
   );
 
   // Above the list, so that they stay in reach however long the class is.
@@ -85,9 +68,9 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
     >
       {!roomy && actions}
       <Page>
-        <SaveNotice onErase={() => setAsking({ about: 'damaged copy' })} />
+        <SaveNotice />
         {players.map((player) => (
-          <PlayerRow key={player.id} player={player} onEdit={edit} onDelete={askToDelete} />
+          <PlayerRow key={player.id} player={player} onEdit={edit} onDelete={setChosenId} />
         ))}
       </Page>
     </Screen>

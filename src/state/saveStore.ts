@@ -100,14 +100,21 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
     watch: () => storage.watch?.(reload),
     pickPlayer: (id: string) => update({ activePlayerId: id }),
 
-    savePlayer: (player: Player) => commit(() => () => storage.savePlayer(player)),
+    addPlayer: (player: Player) => commit(() => () => storage.savePlayer(player)),
+    /** Stores nothing if another tab has deleted the player. That is no failure. */
+    updatePlayer: (player: Player) =>
+      commit((records) => {
+        const exists = records.players.some(({ id }) => id === player.id);
+        return () => (exists ? storage.savePlayer(player) : records);
+      }),
     deletePlayer: (id: string) => commit(() => () => storage.deletePlayer(id)),
     resetScores: (id: string) => commit(() => () => storage.resetScores(id)),
 
-    saveResult: (id: string, next: (results: GameResult[]) => GameResult) =>
-      commit(({ results }) => {
-        const result = next(ownedBy(results, id));
-        return () => storage.saveResult(result);
+    /** Stores nothing if `next` gives nothing. */
+    saveResult: (id: string, next: (results: GameResult[]) => GameResult | undefined) =>
+      commit((records) => {
+        const result = next(ownedBy(records.results, id));
+        return () => (result ? storage.saveResult(result) : records);
       }),
 
     saveMistake: (id: string, next: (mistakes: MistakeEntry[]) => MistakeEntry) =>

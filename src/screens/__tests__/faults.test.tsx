@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { aPlayer, aSave, passedGames } from '@testing/records';
 import * as gate from '@/gate/problem';
-import { failingMedium, memoryMedium } from '@/services/storage/standIns';
+import { failingMedium, memoryMedium } from '@testing/media';
 import {
   count,
   device,

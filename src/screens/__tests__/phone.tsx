@@ -5,7 +5,7 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { Root } from '@/app/Root';
 import { Diagnostics } from '@/services/diagnostics';
 import { openStorage } from '@/services/storage';
-import { memoryMedium } from '@/services/storage/standIns';
+import { memoryMedium } from '@testing/media';
 import { openSaveStore } from '@/state/saveStore';
 
 export const { device } = global;

@@ -1,6 +1,6 @@
 import { localDiagnostics } from '@/services/diagnostics/events';
 import { openStorage } from '@/services/storage';
-import { memoryMedium } from '@/services/storage/standIns';
+import { memoryMedium } from '@testing/media';
 import { aMistake, aPlayer, aResult, aSave } from '@testing/records';
 import { openSaveStore } from '../saveStore';
 
@@ -92,7 +92,7 @@ describe.each([
     const first = tab();
     const stale = tab(first.texts);
     add(first.store);
-    first.store.savePlayer(aPlayer({ id: 'omar' }));
+    first.store.addPlayer(aPlayer({ id: 'omar' }));
     add(stale.store);
     expect(shownAndSaved(stale)).toEqual([7, 7]);
     expect(stale.state().players).toHaveLength(2);
@@ -132,7 +132,7 @@ test('a watching tab follows the other', () => {
 
 test('a newer save blocks every change', () => {
   const { store, state, texts, codes } = tab(saved('{"version":2}'));
-  expect(store.savePlayer(aPlayer())).toBe(false);
+  expect(store.addPlayer(aPlayer())).toBe(false);
   expect(state().blocked).toBe('newer');
   expect(texts).toEqual(saved('{"version":2}'));
   expect(codes).toEqual(['storage/newer', 'storage/write-failed']);
@@ -141,7 +141,7 @@ test('a newer save blocks every change', () => {
 test('a save that could not be read at the start is picked up once it can be', () => {
   const { store, state } = tab(saved(), { reads: 2 });
   expect(state()).toMatchObject({ blocked: 'unreadable', players: [] });
-  store.savePlayer(aPlayer({ id: 'omar' }));
+  store.addPlayer(aPlayer({ id: 'omar' }));
   expect(state()).toMatchObject({ blocked: null, players: [{ id: 'mila' }, { id: 'omar' }] });
 });
 

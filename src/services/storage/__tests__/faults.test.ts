@@ -1,12 +1,12 @@
 import { localDiagnostics } from '@/services/diagnostics/events';
 import { openSaveStore } from '@/state/saveStore';
+import { disk } from '@testing/fakeFileSystem';
 import { aMistake, aPlayer, aResult, aSave } from '@testing/records';
 import { NO_RECORDS, openStorage } from '..';
 import { deviceMedium } from '../deviceMedium';
 import { formatSave } from '../format';
-import { disk } from './fakeFileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('@testing/fakeFileSystem'));
 
 const MAIN = 'subtraction-save.json';
 const SPARE = 'subtraction-spare.json';
@@ -33,11 +33,13 @@ const CHANGES = [
     before: NO_RECORDS,
     changed: { players: [omar] },
     act: (storage) => storage.savePlayer(omar),
+    play: (store) => store.addPlayer(omar),
   },
   {
     name: 'savePlayer',
     changed: { players: [mila, yuki, omar] },
     act: (storage) => storage.savePlayer(omar),
+    play: (store) => store.addPlayer(omar),
   },
   {
     name: 'deletePlayer',

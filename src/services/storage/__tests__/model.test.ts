@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { aMistake, aPlayer, aResult } from '@testing/records';
 import { openStorage } from '..';
-import { memoryMedium } from '../standIns';
+import { memoryMedium } from '@testing/media';
 
 /** The plainest thing that could work: a profile for each player, in memory. */
 function simpleModel() {

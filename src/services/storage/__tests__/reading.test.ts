@@ -1,6 +1,6 @@
 import { aMistake, aPlayer, aResult, aSave } from '@testing/records';
 import { NO_RECORDS, openStorage } from '..';
-import { failingMedium, memoryMedium } from '../standIns';
+import { failingMedium, memoryMedium } from '@testing/media';
 
 const MAIN = 'subtraction-save';
 const SPARE = 'subtraction-spare';

@@ -1,7 +1,7 @@
-import type { Medium } from './medium';
+// Media for `openStorage` that need no device.
 
-/** For tests: keeps the same texts in memory. */
-export function memoryMedium(texts = new Map<string, string>()): Medium {
+/** Keeps the texts in memory. */
+export function memoryMedium(texts = new Map()) {
   return {
     has: (name) => texts.has(name),
     read: (name) => texts.get(name) ?? null,
@@ -11,8 +11,8 @@ export function memoryMedium(texts = new Map<string, string>()): Medium {
   };
 }
 
-/** For tests: throws on the first write, or on the first `failures` of them. */
-export function failingMedium(medium = memoryMedium(), failures = 1): Medium {
+/** Throws on the first write, or on the first `failures` of them. */
+export function failingMedium(medium = memoryMedium(), failures = 1) {
   let left = failures;
   return {
     ...medium,

@@ -1,4 +1,4 @@
-// Stands in for expo-file-system, after its Swift and Kotlin source. Where the two differ, it
+// A fake of expo-file-system, after its Swift and Kotlin source. Where the two differ, it
 // takes the stricter. Tests put it in place with jest.mock.
 
 /**
