@@ -152,7 +152,7 @@ test('check 11: offline, a game plays, shows its animals and saves', async ({
   context,
 }) => {
   await app.open(aSave());
-  await page.waitForLoadState('networkidle');
+  await app.downloaded();
   await context.setOffline(true);
   const failed = [];
   page.on('requestfailed', (request) => failed.push(request.url()));

@@ -1,7 +1,15 @@
+const { readdirSync } = require('node:fs');
+const { parse } = require('node:path');
 const { test: base, expect } = require('@playwright/test');
 const { serve } = require('../testing/serve');
 
 const SAVE_KEY = 'subtraction-save';
+
+/** A part of the address of each file that a page needs in order to play offline. */
+const OFFLINE_FILES = ['fonts', 'pictures', 'sounds']
+  .flatMap((folder) => readdirSync(`assets/${folder}`))
+  .map((file) => `/${parse(file).name}.`)
+  .concat('/laterScreens-');
 
 /** Uses the built app as a person does: by touch, and only what is on screen. */
 function drive(page, url) {
@@ -28,6 +36,12 @@ function drive(page, url) {
       await page.goto(url);
       await on('picker');
     },
+    /** A quiet network will not do: a busy machine can be slow to ask for the next file. */
+    downloaded: () =>
+      page.waitForFunction((files) => {
+        const arrived = performance.getEntriesByType('resource');
+        return files.every((file) => arrived.some(({ name }) => name.includes(file)));
+      }, OFFLINE_FILES),
     storeText: (text) =>
       page.evaluate(([key, text]) => localStorage.setItem(key, text), [SAVE_KEY, text]),
     stored: () => page.evaluate(() => ({ ...localStorage })),

@@ -27,9 +27,9 @@ const doubleTap = async (app, id, gap) => {
 };
 
 for (const gap of [0, 120, 300]) {
-  test(`a double tap ${gap} ms apart opens one screen`, async ({ app, page }) => {
+  test(`a double tap ${gap} ms apart opens one screen`, async ({ app }) => {
     await app.open(aSave());
-    await page.waitForLoadState('networkidle');
+    await app.downloaded();
     for (const [id, then] of [
       ['player-tile', 'level-1'],
       ['level-1', 'game-1'],
