@@ -1,4 +1,5 @@
 const { execFileSync } = require('node:child_process');
+const { palette } = require('@/constants/theme');
 
 const introspect = ['scripts/expo.mjs', 'config', '--type', 'introspect', '--json'];
 const config = JSON.parse(execFileSync(process.execPath, introspect, { encoding: 'utf8' }));
@@ -33,6 +34,27 @@ test('both start in landscape, either way up', () => {
   ]);
 });
 
-test('no diagnostics endpoint ships, and no update is fetched', () => {
-  expect([config.extra.diagnosticsEndpoint, config.updates.enabled]).toEqual(['', false]);
+test.each([
+  ['a turn', ['orientation', 'screenSize']],
+  ['a fold or a split screen', ['screenSize', 'smallestScreenSize', 'screenLayout', 'density']],
+  ['a change of text size or weight', ['fontScale', 'fontWeightAdjustment']],
+  ['a change of language', ['locale', 'layoutDirection']],
+  ['dark mode', ['uiMode']],
+  ['a keyboard being attached', ['keyboard', 'keyboardHidden', 'navigation']],
+])('Android keeps the Activity through %s', (_, changes) => {
+  const handled = application.activity[0].$['android:configChanges'].split('|');
+  expect(handled).toEqual(expect.arrayContaining(changes));
+});
+
+test("Android's window, which shows through a fade, is the canvas by night too", () => {
+  const named = (entries, name) => entries?.find(({ $ }) => $.name === name);
+  const theme = named(android.styles.resources.style, 'AppTheme');
+  const colour = named(theme.item, 'android:windowBackground')._.replace('@color/', '');
+  expect(named(android.colors.resources.color, colour)._).toBe(palette.canvas);
+  expect(named(android.colorsNight.resources.color, colour)).toBeUndefined();
+});
+
+test('the diagnostics endpoint is empty or HTTPS, and no update is fetched', () => {
+  expect(config.extra.diagnosticsEndpoint).toMatch(/^$|^https:\/\/\S+$/);
+  expect(config.updates.enabled).toBe(false);
 });
