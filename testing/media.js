@@ -3,11 +3,15 @@
 /** Keeps the texts in memory. */
 export function memoryMedium(texts = new Map()) {
   return {
+    atomic: true,
     has: (name) => texts.has(name),
     read: (name) => texts.get(name) ?? null,
     write: (name, text) => void texts.set(name, text),
+    rename(name, newName) {
+      texts.set(newName, texts.get(name));
+      texts.delete(name);
+    },
     remove: (name) => void texts.delete(name),
-    spareLimit: Infinity,
   };
 }
 

@@ -19,7 +19,7 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>) {
   const store = useSaveStore();
   const players = useSave((state) => state.players);
   // A save that cannot be shown is no fresh install: the gear leads to the explanation.
-  const troubled = useSave((state) => state.blocked !== null || state.damaged);
+  const troubled = useSave((state) => state.blocked !== null || state.loss !== null);
   const fresh = players.length === 0 && !troubled;
 
   const pickPlayer = useCallback(

@@ -3,20 +3,22 @@ import { Panel } from '@/components/Panel';
 import { Words } from '@/components/Typography';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { tones } from '@/constants/theme';
-import { SENTENCES } from './sentences';
+import { FAULT_SENTENCES, LOSS_SENTENCES } from './sentences';
 import { useSave } from './useSave';
 
 /** Tells an adult what the error icon meant. */
 export function SaveNotice() {
   const fault = useSave((state) => state.blocked ?? state.writeFault);
-  const damaged = useSave((state) => state.damaged);
-  const sentences = [fault && SENTENCES[fault], damaged && SENTENCES.damaged].filter(Boolean);
-  useAnnouncement(sentences.join(' '));
-  if (sentences.length === 0) return null;
+  const loss = useSave((state) => state.loss);
+  const notice = [fault && FAULT_SENTENCES[fault], loss && LOSS_SENTENCES[loss]]
+    .filter(Boolean)
+    .join('\n\n');
+  useAnnouncement(notice);
+  if (!notice) return null;
 
   return (
     <Panel testID="save-notice" style={styles.notice}>
-      <Words>{sentences.join(' ')}</Words>
+      <Words>{notice}</Words>
     </Panel>
   );
 }

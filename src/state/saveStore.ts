@@ -1,16 +1,16 @@
 import type { Diagnostics } from '@/services/diagnostics/events';
-import { forbidsWriting, NO_RECORDS, type Storage, type Trouble } from '@/services/storage';
+import { NO_RECORDS, type Block, type Loss, type Storage } from '@/services/storage';
 import type { GameResult, MistakeEntry, Player, Records } from '@/types/records';
 
-export type Fault = Trouble | 'write-retried' | 'write-failed';
+export type WriteFault = 'write-retried' | 'write-failed';
 
 export interface SaveState extends Records {
   /** Why nothing can be saved at present, if that is so. */
-  blocked: 'newer' | 'unreadable' | null;
-  /** Whether a damaged save was found, now or earlier, and has not been erased. */
-  damaged: boolean;
+  blocked: Block | null;
+  /** The worst that damage to the save has cost since the app started. */
+  loss: Loss | null;
   /** The worst that has happened to a write since the app started. */
-  writeFault: 'write-retried' | 'write-failed' | null;
+  writeFault: WriteFault | null;
   /** Rises with every fault, so that each can be signalled. */
   faultCount: number;
   /** The player last picked. */
@@ -22,13 +22,13 @@ export type SaveStore = ReturnType<typeof openSaveStore>;
 export const ownedBy = <T extends { playerId: string }>(records: readonly T[], id: string): T[] =>
   records.filter(({ playerId }) => playerId === id);
 
-/** The loaded save, and the one place that writes it. It only ever shows what storage holds. */
+/** The loaded save, and the one place that writes it. A change shows only once it is saved. */
 export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
   const listeners = new Set<() => void>();
   let state: SaveState = {
     ...NO_RECORDS,
     blocked: null,
-    damaged: false,
+    loss: null,
     writeFault: null,
     faultCount: 0,
     activePlayerId: null,
@@ -39,40 +39,34 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
     listeners.forEach((listener) => listener());
   }
 
-  function signal(reason: Fault) {
+  function signal(fault: Block | WriteFault | 'damaged') {
     update({ faultCount: state.faultCount + 1 });
-    diagnostics.report('storage', { reason });
+    diagnostics.report('storage', { reason: fault });
   }
 
-  // A trouble that lasts is met at every read, and signalled only at the first.
-  let lasting: Trouble | null = null;
-
   function reload() {
-    const { trouble, keptAside, ...records } = storage.loadAll();
-    if (trouble && trouble !== lasting) signal(trouble);
-    const repaired = trouble === 'damaged' && keptAside;
-    lasting = repaired ? null : trouble;
-    // A read that fails in the middle of a lesson must not empty the screen.
-    const keepShown = trouble === 'unreadable' && state.players.length > 0;
-    update({
-      ...(keepShown ? {} : records),
-      blocked: forbidsWriting(trouble) ? trouble : null,
-      damaged: keptAside || trouble === 'damaged',
-    });
+    const { loss, ...loaded } = storage.loadAll();
+    const newBlock = loaded.blocked !== state.blocked && loaded.blocked;
+    update({ ...loaded, loss: worst(['all', 'some', 'none'], loss, state.loss) });
+    if (newBlock) signal(newBlock);
+    if (loss) signal('damaged');
   }
 
   /**
-   * Makes a change, with one retry, and says whether it was saved. `plan` sees the save as it is
-   * now, whatever another tab has done. It runs once, so the retry counts nothing twice.
+   * Makes a change, with one retry, and answers false if it failed. `plan` sees the save as it is
+   * now, whatever another tab has done, and gives what to `write`, or nothing if there is nothing
+   * to store. It runs once, so the retry counts nothing twice.
    */
-  function commit(plan: (records: Records) => () => Records): boolean {
-    let write: (() => Records) | undefined;
-    function attempt() {
-      reload();
-      if (state.blocked) return false;
-      write ??= plan(state);
+  function commit<T>(plan: (saved: Records) => T | undefined, write: (planned: T) => Records) {
+    let planned: T | undefined;
+    function attempt(): boolean {
+      if (planned === undefined) {
+        reload();
+        if (state.blocked) return false;
+        planned = plan(state);
+      }
       try {
-        update(write());
+        if (planned !== undefined) update(write(planned));
         return true;
       } catch {
         return false;
@@ -81,9 +75,9 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
 
     if (attempt()) return true;
     const saved = attempt();
-    if (!saved) reload();
+    reload();
     const fault = saved ? 'write-retried' : 'write-failed';
-    if (state.writeFault !== 'write-failed') update({ writeFault: fault });
+    update({ writeFault: worst(['write-failed', 'write-retried'], fault, state.writeFault) });
     signal(fault);
     return saved;
   }
@@ -100,31 +94,23 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
     watch: () => storage.watch?.(reload),
     pickPlayer: (id: string) => update({ activePlayerId: id }),
 
-    addPlayer: (player: Player) => commit(() => () => storage.savePlayer(player)),
+    addPlayer: (player: Player) => commit(() => player, storage.savePlayer),
     /** Stores nothing if another tab has deleted the player. That is no failure. */
     updatePlayer: (player: Player) =>
-      commit((records) => {
-        const exists = records.players.some(({ id }) => id === player.id);
-        return () => (exists ? storage.savePlayer(player) : records);
-      }),
-    deletePlayer: (id: string) => commit(() => () => storage.deletePlayer(id)),
-    resetScores: (id: string) => commit(() => () => storage.resetScores(id)),
+      commit(
+        ({ players }) => (players.some(({ id }) => id === player.id) ? player : undefined),
+        storage.savePlayer,
+      ),
+    deletePlayer: (id: string) => commit(() => id, storage.deletePlayer),
+    resetScores: (id: string) => commit(() => id, storage.resetScores),
 
     /** Stores nothing if `next` gives nothing. */
     saveResult: (id: string, next: (results: GameResult[]) => GameResult | undefined) =>
-      commit((records) => {
-        const result = next(ownedBy(records.results, id));
-        return () => (result ? storage.saveResult(result) : records);
-      }),
-
+      commit(({ results }) => next(ownedBy(results, id)), storage.saveResult),
     saveMistake: (id: string, next: (mistakes: MistakeEntry[]) => MistakeEntry) =>
-      commit(({ mistakes }) => {
-        const entry = next(ownedBy(mistakes, id));
-        return () => storage.upsertMistake(entry);
-      }),
-
-    eraseDamaged() {
-      if (commit(() => storage.eraseDamaged)) reload();
-    },
+      commit(({ mistakes }) => next(ownedBy(mistakes, id)), storage.upsertMistake),
   };
 }
+
+const worst = <const T>(worstFirst: T[], ...values: (T | null)[]): T | null =>
+  worstFirst.find((value) => values.includes(value)) ?? null;

@@ -1,6 +1,6 @@
-import { SENTENCES } from './sentences';
+import { FAULT_SENTENCES } from './sentences';
 import { useSave } from './useSave';
 
 /** What to tell an adult whose change the store has just answered with false. */
 export const useFailureSentence = (): string =>
-  useSave(({ blocked }) => SENTENCES[blocked ?? 'write-failed']);
+  useSave(({ blocked }) => FAULT_SENTENCES[blocked ?? 'write-failed']);

@@ -1,38 +1,22 @@
 import type { Records } from '@/types/records';
-import { formatSave, NO_RECORDS, parseSave, salvage, type Parsed } from './format';
-import type { Medium } from './medium';
+import { formatSave, parseSave, type WholeCopy } from './format';
+import { openKeptAside } from './keptAside';
+import { tryTo, type Medium } from './medium';
+import { recover, type Copy, type Reading, type Repair } from './recovery';
+import { openSnapshots } from './snapshots';
 
 const MAIN = 'subtraction-save';
 const SPARE = 'subtraction-spare';
-const asideName = (slot: number) => `subtraction-damaged-${slot}`;
-
-export type Trouble = 'damaged' | 'newer' | 'unreadable';
-
-export interface Reading {
-  records: Records;
-  trouble: Trouble | null;
-  /** Set when the main copy is not whole: what must be done before the next write. */
-  repair?: { keepAside: string[]; spareIsBetter: boolean };
-}
-
-type Copy = Parsed | { kind: 'missing' | 'unreadable' };
-
-/** Writing over a save that could not be understood would destroy it. */
-export const forbidsWriting = (trouble: Trouble | null): trouble is 'newer' | 'unreadable' =>
-  trouble === 'newer' || trouble === 'unreadable';
-
-const salvageFrom = (...copies: Copy[]) =>
-  salvage(copies.flatMap((copy) => ('lists' in copy ? [copy.lists] : [])));
-
-const recordsIn = (copy: Copy) => Object.values(salvageFrom(copy)).flat().length;
 
 /**
- * Keeps the save twice, as a main copy and a spare. No write is atomic on a phone, so one rule
- * holds throughout: a copy is written only while the other holds everything.
+ * The save as several copies. A whole main copy is the save, and the others are read only when it
+ * is not whole. One rule holds throughout: the best copy is never the one being written.
  */
-export function keepCopies(medium: Medium) {
-  // Another tab can write at any time, so the text is always read, but parsed only when it is new.
-  let known: { text: string; copy: Copy } | undefined;
+export function openCopies(medium: Medium) {
+  const snapshots = openSnapshots(medium);
+  const keptAside = openKeptAside(medium);
+  /** The save as it was last read whole or written. */
+  let remembered: WholeCopy | undefined;
 
   function inspect(name: string): Copy {
     let text;
@@ -42,63 +26,85 @@ export function keepCopies(medium: Medium) {
       return { kind: 'unreadable' };
     }
     if (text === null) return { kind: 'missing' };
-    if (text !== known?.text) known = { text, copy: parseSave(text) };
-    return known.copy;
+    // Another tab can write at any time, so the text is always read, but parsed only when it is new.
+    return text === remembered?.text ? remembered : parseSave(text);
+  }
+
+  function inspectSnapshots(): Copy[] {
+    try {
+      return snapshots.oldestFirst().map(inspect);
+    } catch {
+      return [{ kind: 'unreadable' }];
+    }
   }
 
   function read(): Reading {
     const main = inspect(MAIN);
-    if (main.kind === 'whole') return { records: main.lists, trouble: null };
-
+    if (main.kind === 'whole') {
+      remembered = main;
+      return { records: main.records };
+    }
     const spare = inspect(SPARE);
-    const both = [main, spare];
-    if (both.every(({ kind }) => kind === 'missing')) return { records: NO_RECORDS, trouble: null };
-    if (both.some(({ kind }) => kind === 'newer')) return { records: NO_RECORDS, trouble: 'newer' };
-
-    const records = salvageFrom(main, spare);
-    if (both.some(({ kind }) => kind === 'unreadable')) return { records, trouble: 'unreadable' };
-
-    const keepAside = both.flatMap((copy) => (copy.kind === 'damaged' ? [copy.text] : []));
-    const spareIsBetter = spare.kind === 'whole' || recordsIn(spare) > recordsIn(main);
-    const repair = { keepAside, spareIsBetter };
-    return { records, trouble: keepAside.length > 0 ? 'damaged' : null, repair };
+    // No fault removes a copy from a browser. Whoever cleared the site's data meant it.
+    if (medium.atomic && main.kind === 'missing' && spare.kind === 'missing')
+      remembered = undefined;
+    const current = spare.kind === 'whole' ? spare : remembered;
+    return recover({ main, spare, current, snapshots: current ? [] : inspectSnapshots() });
   }
 
-  function writeSpare(text: string) {
-    if (text.length <= medium.spareLimit) medium.write(SPARE, text);
-    else medium.remove(SPARE);
+  /** The spare is dealt with first, so it never holds a record that the main copy has dropped. */
+  function writeMainAndSpare(text: string) {
+    if (medium.atomic) {
+      // The main copy needs no cover here, and gets first call on the little room there is.
+      medium.remove(SPARE);
+      keptAside.givingWayTo(() => medium.write(MAIN, text));
+      tryTo(() => medium.write(SPARE, text));
+    } else {
+      medium.write(SPARE, text);
+      medium.write(MAIN, text);
+    }
   }
 
-  /** The spare goes first, so it never holds a record that the main copy has dropped. */
+  /** Throws only if these records are not what the next start would load. */
   function write(records: Records) {
     const text = formatSave(records);
-    writeSpare(text);
-    medium.write(MAIN, text);
-    known = { text, copy: { kind: 'whole', lists: records } };
-  }
-
-  /**
-   * Makes the main copy whole again, after setting aside each text that it names. The better copy
-   * is not touched until the other is whole.
-   */
-  function restore(records: Records, repair: NonNullable<Reading['repair']>) {
-    for (const text of repair.keepAside) {
-      const names = asideNames();
-      const kept = names.some((name) => medium.read(name) === text);
-      if (!kept) medium.write(asideName(names.length + 1), text);
+    try {
+      writeMainAndSpare(text);
+    } catch (error) {
+      const left = read();
+      if (left.blocked || formatSave(left.records) !== text) throw error;
     }
-    if (repair.spareIsBetter) medium.write(MAIN, formatSave(records));
-    else write(records);
+    remembered = { kind: 'whole', text, records };
+    snapshots.update(text);
   }
 
-  function asideNames(): string[] {
-    const names = [];
-    while (medium.has(asideName(names.length + 1))) names.push(asideName(names.length + 1));
-    return names;
+  /** Makes the main copy whole again, or throws. The better copy takes its place meanwhile. */
+  function restore(records: Records, { unrecovered, spareHoldsMore }: Repair) {
+    const text = formatSave(records);
+    unrecovered.forEach(keptAside.keep);
+    if (spareHoldsMore) {
+      medium.remove(MAIN);
+      medium.rename(SPARE, MAIN);
+    }
+    writeMainAndSpare(text);
+    remembered = { kind: 'whole', text, records };
   }
 
-  /** Last first, so that a kill leaves no gap in the numbering. */
-  const eraseAside = () => asideNames().reverse().forEach(medium.remove);
+  /** Brings the other copies in line with a whole main copy, as far as there is room. */
+  function mendOthers() {
+    if (!remembered) return;
+    const { text } = remembered;
+    const spareMatches = () => medium.read(SPARE) === text;
+    tryTo(() => spareMatches() && snapshots.adopt(SPARE));
+    tryTo(() => spareMatches() || medium.write(SPARE, text));
+    snapshots.mend(text);
+  }
 
-  return { read, write, restore, eraseAside, hasAside: () => medium.has(asideName(1)) };
+  /** Erases every copy that the next write would leave as it is. */
+  function eraseOlder() {
+    keptAside.erase();
+    snapshots.erase();
+  }
+
+  return { read, write, restore, mendOthers, eraseOlder };
 }

@@ -3,10 +3,21 @@ import type { Medium } from './medium';
 
 const fileFor = (name: string) => new File(Paths.document, `${name}.json`);
 
-/** `exists` also answers false when it cannot look. A listing throws instead. */
+/**
+ * Android lists a directory that it cannot read as empty, which would pass for a fresh install and
+ * be written over. So an empty one is given a file, and only a listing with a file in it counts.
+ */
+function listFiles() {
+  if (Paths.document.list().length === 0) new File(Paths.document, 'subtraction-marker').write('');
+  const files = Paths.document.list();
+  if (files.length === 0) throw new Error('The document directory cannot be read');
+  return files;
+}
+
+/** `exists` also answers false when it cannot look. */
 function has(name: string) {
   const file = fileFor(name);
-  return file.exists || Paths.document.list().some((entry) => entry.name === file.name);
+  return file.exists || listFiles().some((entry) => entry.name === file.name);
 }
 
 function remove(name: string) {
@@ -15,6 +26,7 @@ function remove(name: string) {
 
 /** JSON files in the app's document directory. */
 export const deviceMedium: Medium = {
+  atomic: false,
   has,
   read(name) {
     if (!has(name)) return null;
@@ -34,6 +46,6 @@ export const deviceMedium: Medium = {
       throw error;
     }
   },
+  rename: (name, newName) => fileFor(name).move(fileFor(newName)),
   remove,
-  spareLimit: Infinity,
 };

@@ -1,14 +1,31 @@
 import type { Medium } from './medium';
 
-/** Keys in localStorage, where a write lands whole or not at all. */
+let askedToLast = false;
+
+/** Keys in localStorage. */
 export const deviceMedium: Medium = {
+  atomic: true,
   has: (name) => localStorage.getItem(name) !== null,
   read: (name) => localStorage.getItem(name),
   write: (name, text) => localStorage.setItem(name, text),
+  rename(name, newName) {
+    const text = localStorage.getItem(name) ?? '';
+    // The text is let go only once the browser has shown that it takes writes.
+    localStorage.setItem(newName, '');
+    localStorage.removeItem(name);
+    try {
+      localStorage.setItem(newName, text);
+    } catch (error) {
+      localStorage.setItem(name, text);
+      throw error;
+    }
+  },
   remove: (name) => localStorage.removeItem(name),
-  // A site gets about five million characters. This leaves room for a damaged copy as well, and
-  // past it the spare gives way so that the save itself can grow.
-  spareLimit: 1_500_000,
+  askToLast() {
+    // Once a visit, as a browser may put the question to the adult. Plain http has no way to ask.
+    if (!askedToLast) navigator.storage?.persist?.().catch(() => {});
+    askedToLast = true;
+  },
   watch(onChange) {
     addEventListener('storage', onChange);
     return () => removeEventListener('storage', onChange);

@@ -1,19 +1,21 @@
 import type { GameResult, MistakeEntry, Player, Records } from '@/types/records';
-import { forbidsWriting, keepCopies, type Trouble } from './copies';
-import type { Medium } from './medium';
+import { openCopies } from './copies';
+import { tryTo, type Medium } from './medium';
+import type { Block, Loss } from './recovery';
 import { MISTAKE, PLAYER, RESULT, type Schema } from './schema';
 
-export { forbidsWriting, type Trouble };
+export type { Block, Loss };
 export { NO_RECORDS } from './format';
 
 export interface Loaded extends Records {
-  /** What is wrong with the save, as of this read. */
-  trouble: Trouble | null;
-  /** Whether the device holds the text of a damaged save. */
-  keptAside: boolean;
+  blocked: Block | null;
+  /** Set by the one load that first meets a damaged save. */
+  loss: Loss | null;
 }
 
 export type Storage = ReturnType<typeof openStorage>;
+
+type Edit = (records: Records) => Partial<Records>;
 
 /**
  * Each change reads the save, edits it and writes it back in one synchronous step, so changes
@@ -21,42 +23,56 @@ export type Storage = ReturnType<typeof openStorage>;
  * throws. Records are put whole, never added to, so a change is safe to repeat.
  */
 export function openStorage(medium: Medium) {
-  const copies = keepCopies(medium);
+  const copies = openCopies(medium);
+  /** Whether the other copies may be out of step: at a start, and after a repair or a failure. */
+  let mendingDue = true;
+  /** Damage that is not repaired is met at every load, and told only at the first. */
+  let lossTold = false;
 
   function loadAll(): Loaded {
-    const { records, trouble, repair } = copies.read();
-    let keptAside = false;
+    const { records, blocked = null, loss = null, repair } = copies.read();
+    // With nothing recovered the damage stays, so that every start tells why the class is gone.
+    // If the repair fails, the records can still be shown. Either way the next change repairs.
+    const whole =
+      !blocked && loss !== 'all' && (!repair || tryTo(() => copies.restore(records, repair)));
+    if (whole && (mendingDue || repair)) {
+      copies.mendOthers();
+      mendingDue = false;
+    }
+    const loaded = { ...records, blocked, loss: lossTold ? null : loss };
+    lossTold = !whole && (lossTold || loss !== null);
+    return loaded;
+  }
+
+  function change(edit: Edit, beforeWriting?: () => void): Records {
+    const { records, blocked, repair } = copies.read();
+    if (blocked) throw new Error(`The save is ${blocked}`);
+    const edited = { ...records, ...edit(records) };
     try {
       if (repair) copies.restore(records, repair);
-      keptAside = copies.hasAside();
-    } catch {
-      // The records were read and can be shown. The next change tries again, and throws.
+      beforeWriting?.();
+      copies.write(edited);
+    } catch (error) {
+      mendingDue = true;
+      throw error;
     }
-    return { ...records, trouble, keptAside };
-  }
-
-  function readToWrite() {
-    const reading = copies.read();
-    if (forbidsWriting(reading.trouble)) throw new Error(`The save is ${reading.trouble}`);
-    return reading;
-  }
-
-  function change(edit: (records: Records) => Partial<Records>): Records {
-    const { records, repair } = readToWrite();
-    if (repair) copies.restore(records, repair);
-    const edited = { ...records, ...edit(records) };
-    copies.write(edited);
     return edited;
   }
+
+  /** What an adult removes must be left in no copy. */
+  const removal = (edit: Edit) => change(edit, copies.eraseOlder);
 
   return {
     loadAll,
 
-    savePlayer: (player: Player) =>
-      change(({ players }) => ({ players: put(players, player, PLAYER) })),
+    savePlayer(player: Player) {
+      const saved = change(({ players }) => ({ players: put(players, player, PLAYER) }));
+      medium.askToLast?.();
+      return saved;
+    },
 
     deletePlayer: (playerId: string) =>
-      change((records) => ({
+      removal((records) => ({
         ...withoutScores(records, playerId),
         players: records.players.filter(({ id }) => id !== playerId),
       })),
@@ -71,15 +87,7 @@ export function openStorage(medium: Medium) {
         owns(players, entry) ? { mistakes: put(mistakes, entry, MISTAKE) } : {},
       ),
 
-    resetScores: (playerId: string) => change((records) => withoutScores(records, playerId)),
-
-    /** A damaged text may name a deleted child, or fill the disk, so an adult can erase it. */
-    eraseDamaged(): Records {
-      const { records, repair } = readToWrite();
-      copies.eraseAside();
-      if (repair) copies.restore(records, { ...repair, keepAside: [] });
-      return records;
-    },
+    resetScores: (playerId: string) => removal((records) => withoutScores(records, playerId)),
 
     watch: medium.watch,
   };

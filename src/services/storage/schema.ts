@@ -4,10 +4,10 @@ import { AVATARS, type GameResult, type MistakeEntry, type Player } from '@/type
 
 type Check = (value: unknown) => boolean;
 
-export interface Schema<T> {
+/** A record is lost only with a `Vital` field. Every other field must have a default. */
+export interface Schema<T, Vital extends keyof T = keyof T> {
   checks: Record<keyof T, Check>;
-  /** Stand-ins for the fields that are not worth losing the record over. */
-  defaults: Partial<T>;
+  defaults: Omit<T, Vital>;
   /** No two records of a list share this. */
   key(record: T): string;
 }
@@ -31,7 +31,9 @@ const oneOf =
   (value) =>
     values.includes(value);
 
-export const PLAYER: Schema<Player> = {
+const UNKNOWN_TIME = '1970-01-01T00:00:00Z';
+
+export const PLAYER: Schema<Player, 'id'> = {
   checks: {
     id: text,
     name: text,
@@ -40,11 +42,11 @@ export const PLAYER: Schema<Player> = {
     repeats: whole(REPEATS),
     createdAt: text,
   },
-  defaults: PLAYER_DEFAULTS,
+  defaults: { ...PLAYER_DEFAULTS, name: '?', createdAt: UNKNOWN_TIME },
   key: (player) => player.id,
 };
 
-export const RESULT: Schema<GameResult> = {
+export const RESULT: Schema<GameResult, 'playerId' | 'level' | 'game' | 'stars'> = {
   checks: {
     playerId: text,
     level: whole({ min: 1, max: LAST_LEVEL }),
@@ -56,17 +58,25 @@ export const RESULT: Schema<GameResult> = {
     lastPlayedAt: text,
     seen: (value) => isObject(value) && Object.values(value).every(count),
   },
-  defaults: { seen: {} },
+  defaults: {
+    bestScore: 0,
+    bestNoHelpScore: null,
+    attempts: 1,
+    lastPlayedAt: UNKNOWN_TIME,
+    seen: {},
+  },
   key: (result) => `${result.level}/${result.game}/${result.playerId}`,
 };
 
-export const MISTAKE: Schema<MistakeEntry> = {
+export const MISTAKE: Schema<MistakeEntry, 'playerId' | 'taskKey'> = {
   checks: {
     playerId: text,
     taskKey: oneOf(TASK_KEYS),
     wrongCount: whole({ min: 1, max: Infinity }),
     lastWrongAt: text,
   },
-  defaults: {},
+  defaults: { wrongCount: 1, lastWrongAt: UNKNOWN_TIME },
   key: (mistake) => `${mistake.taskKey}/${mistake.playerId}`,
 };
+
+export const SCHEMAS = [PLAYER, RESULT, MISTAKE];

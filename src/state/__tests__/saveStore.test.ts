@@ -27,7 +27,6 @@ function tab(texts = saved(), failing = {}) {
     write(name, text) {
       mayFail('writes');
       memory.write(name, text);
-      if (name === MAIN) mayFail('afterLanding');
     },
     watch(onChange) {
       watchers.add(onChange);
@@ -59,8 +58,8 @@ describe.each([
     expect(app.codes).toEqual([]);
   });
 
-  test.each(['writes', 'afterLanding'])('is counted once when a try fails (%s)', (sort) => {
-    const app = tab(saved(), { [sort]: 1 });
+  test('is counted once when a try fails', () => {
+    const app = tab(saved(), { writes: 1 });
     expect(add(app.store)).toBe(true);
     expect(shownAndSaved(app)).toEqual([6, 6]);
     expect(app.state()).toMatchObject({ faultCount: 1, writeFault: 'write-retried' });
@@ -117,8 +116,10 @@ describe.each([
 });
 
 test('a lost change is still told after a later one is retried', () => {
-  const { store, state } = tab(saved(), { writes: 3 });
-  expect([miss(store), miss(store)]).toEqual([false, true]);
+  const { store, state, failing } = tab(saved(), { writes: 2 });
+  expect(miss(store)).toBe(false);
+  failing.writes = 1;
+  expect(miss(store)).toBe(true);
   expect(state()).toMatchObject({ faultCount: 2, writeFault: 'write-failed' });
 });
 
@@ -145,14 +146,49 @@ test('a save that could not be read at the start is picked up once it can be', (
   expect(state()).toMatchObject({ blocked: null, players: [{ id: 'mila' }, { id: 'omar' }] });
 });
 
-test('damage is signalled once, and told at every start until it is erased', () => {
-  const { codes, texts } = tab(saved('{'));
-  expect(codes).toEqual(['storage/damaged']);
-  const later = tab(texts);
-  expect(later.state()).toMatchObject({ damaged: true, faultCount: 0 });
-  later.store.eraseDamaged();
-  expect(later.state().damaged).toBe(false);
-  expect(texts).toEqual(saved());
+test('an edit does not bring back a player deleted in another tab', () => {
+  const stale = tab();
+  tab(stale.texts).store.deletePlayer('mila');
+  expect(stale.store.updatePlayer(aPlayer({ repeats: 3 }))).toBe(true);
+  expect([stale.state().players, tab(stale.texts).state().players]).toEqual([[], []]);
+});
+
+test('a result that is withheld stores nothing, and is no fault', () => {
+  const { store, texts, codes } = tab(saved(), { writes: Infinity });
+  expect(store.saveResult('mila', () => undefined)).toBe(true);
+  expect([texts, codes]).toEqual([saved(), []]);
+});
+
+test('damage is signalled once, and is gone by the next start', () => {
+  const { store, state, codes, texts } = tab(saved('{'));
+  miss(store);
+  expect([state().loss, codes]).toEqual(['none', ['storage/damaged']]);
+  expect(tab(texts).state()).toMatchObject({ loss: null, faultCount: 0 });
+});
+
+test('a loss is still told after later damage that cost nothing', () => {
+  const { store, state, texts } = tab(new Map([[MAIN, SAVE.slice(0, -9)]]));
+  texts.set(MAIN, '{');
+  miss(store);
+  expect(state().loss).toBe('some');
+});
+
+test('with both copies ruined mid-game, a miss writes back what is in memory', () => {
+  const { store, state, texts } = tab();
+  texts.set(MAIN, '').set(SPARE, '\0\0');
+  expect([miss(store), state().loss]).toEqual([true, 'none']);
+  expect(tab(texts).state()).toMatchObject({
+    players: [aPlayer()],
+    results: [{ attempts: 5 }],
+    mistakes: [{ wrongCount: 6 }],
+  });
+});
+
+test('a browser’s data that was cleared mid-game is not written back', () => {
+  const { store, texts } = tab();
+  texts.clear();
+  miss(store);
+  expect([...texts.values()].join()).not.toContain('mila');
 });
 
 test('damage that a full disk keeps from being repaired is reported once', () => {

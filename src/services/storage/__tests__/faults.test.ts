@@ -19,9 +19,20 @@ const CLASS = { players: [mila, yuki], results: [aResult()], mistakes: [aMistake
 const NO_SCORES = { results: [], mistakes: [] };
 
 const filesOf = (texts) => Object.entries(texts).map(([name, text]) => [name, Buffer.from(text)]);
-const SAVED = filesOf({ [MAIN]: formatSave(CLASS), [SPARE]: formatSave(CLASS) });
-
 const open = () => openStorage(deviceMedium);
+
+// Every copy, as a start leaves them.
+disk.start(filesOf({ [MAIN]: formatSave(CLASS) }));
+open().loadAll();
+const SAVED = [...disk.files];
+const WITH_DAMAGED = [
+  ...SAVED,
+  ...filesOf({ 'subtraction-damaged-1.json': formatSave(CLASS).slice(1) }),
+];
+
+// Each snapshot's turn has come, so that the faults strike its write too.
+jest.useFakeTimers({ now: Date.now() + 3_600_000 });
+
 const print = ({ players, results, mistakes }) => JSON.stringify([players, results, mistakes]);
 const oneMore = (field, [record]) => ({ ...record, [field]: record[field] + 1 });
 
@@ -43,12 +54,14 @@ const CHANGES = [
   },
   {
     name: 'deletePlayer',
+    files: WITH_DAMAGED,
     changed: { players: [yuki], ...NO_SCORES },
     act: (storage) => storage.deletePlayer('mila'),
     removed: '"mila"',
   },
   {
     name: 'resetScores',
+    files: WITH_DAMAGED,
     changed: NO_SCORES,
     act: (storage) => storage.resetScores('mila'),
     removed: '"playerId":"mila"',
@@ -93,23 +106,20 @@ function suffer(files, act, fault) {
   }
 }
 
-let tried = 0;
-
 /** Restarts on these files. Plain checks, as `expect` is too slow for this many. */
 function checkRestart(files, allowed, { after, removed } = {}, ...faults) {
   const check = (holds, rule) => {
     if (!holds) throw new Error(`Not true after ${JSON.stringify(faults)}: ${rule}`);
   };
-  tried += 1;
   disk.start(files);
-  const spare = disk.text(SPARE) ?? '';
+  const texts = [...files.values()].join();
   const storage = open();
   const loaded = storage.loadAll();
   const state = print(loaded);
   check(allowed.map(print).includes(state), `an allowed state loads (found ${state})`);
   if (removed && state === print(after)) {
-    const spares = spare + disk.text(SPARE);
-    check(!spares.includes(removed), 'the spare holds nothing that was removed');
+    const all = texts + [...disk.files.values()].join();
+    check(!all.includes(removed), 'no file holds what was removed');
   }
   storage.savePlayer(guest);
   const next = print({ ...loaded, players: [...loaded.players, guest] });
@@ -124,10 +134,10 @@ describe.each(CHANGES)('$name', (change) => {
     return { saved: change.play(store), shown: store.getState() };
   };
 
-  test.each(['once', 'lasting'])('a failure (%s) leaves the old or the new state', (kind) => {
+  test.each(['once', 'lasting'])('a failure (%s) throws only if the old state holds', (kind) => {
     for (const fault of faultsIn(files, act, kind, someBytes)) {
       const { answer, left } = suffer(files, act, fault);
-      checkRestart(left, answer ? [after] : [before, after], change, fault);
+      checkRestart(left, [answer ? after : before], change, fault);
     }
   });
 
@@ -139,12 +149,23 @@ describe.each(CHANGES)('$name', (change) => {
     }
   });
 
-  test('through the store, a lasting failure shows nothing that a restart would lose', () => {
+  test('through the store, what is reported after a lasting failure is what holds', () => {
     for (const fault of faultsIn(files, play, 'lasting', someBytes)) {
       const { answer, left } = suffer(files, play, fault);
       const { saved, shown } = answer;
-      const allowed = saved || print(shown) === print(after) ? [after] : [before, after];
-      checkRestart(left, allowed, change, fault);
+      const reported = saved ? after : before;
+      if (!shown.blocked) expect([fault, print(shown)]).toEqual([fault, print(reported)]);
+      checkRestart(left, [reported], change, fault);
+    }
+  });
+
+  test('through the store, an outage of the disk counts nothing twice', () => {
+    for (const { at } of faultsIn(files, play, 'outage', () => [])) {
+      for (const length of [2, 3, 5, 8, 13, 21]) {
+        const fault = { at, kind: 'outage', until: at + length };
+        const { answer, left } = suffer(files, play, fault);
+        checkRestart(left, answer.saved ? [after] : [before, after], change, fault);
+      }
     }
   });
 
@@ -193,10 +214,42 @@ test('files that cannot be seen are not taken for a fresh install', () => {
   disk.start(SAVED, { at: 0, kind: 'lasting' });
   expect(open().loadAll()).toMatchObject(CLASS);
   disk.start(SAVED, { at: 0, kind: 'kill' });
-  expect(open().loadAll().trouble).toBe('unreadable');
+  expect(open().loadAll().blocked).toBe('unreadable');
 });
 
-// Counts the tests above, so it holds only when the whole file runs.
-test('the faults tried are as many as docs/storage.md says', () => {
-  expect(tried).toBe(10447);
+test('a start that cannot see the files, for any stretch of time, writes over none', () => {
+  const addOmar = () => openSaveStore(open(), localDiagnostics([])).addPlayer(omar);
+  const withOmar = { ...CLASS, players: [mila, yuki, omar] };
+  for (let until = 1; until < 100; until++) {
+    const fault = { at: 0, kind: 'outage', until };
+    const { answer, left } = suffer(SAVED, addOmar, fault);
+    checkRestart(left, [answer ? withOmar : CLASS], {}, fault);
+  }
 });
+
+test('a spare that a full disk removed is back after a start', () => {
+  const miss = () => open().upsertMistake(aMistake({ wrongCount: 2 }));
+  const [fullDisk] = faultsIn(SAVED, miss, 'lasting', halfway).filter(({ bytes }) => bytes);
+  const { left } = suffer(SAVED, miss, fullDisk);
+  expect(left.has(SPARE)).toBe(false);
+  disk.start(left);
+  open().loadAll();
+  expect(disk.text(SPARE)).toBe(formatSave(CLASS));
+});
+
+test.each(SAVED.map(([name]) => name))(
+  'a start mends %s when it is missing, cut off or zero-filled',
+  (name) => {
+    const whole = new Map(SAVED).get(name);
+    const others = SAVED.filter(([other]) => other !== name);
+    for (const ruined of [
+      [],
+      [[name, whole.subarray(0, -1)]],
+      [[name, Buffer.alloc(whole.length)]],
+    ]) {
+      disk.start([...others, ...ruined]);
+      expect(open().loadAll()).toMatchObject(CLASS);
+      expect(JSON.parse(disk.text(name))).toMatchObject(CLASS);
+    }
+  },
+);

@@ -63,8 +63,8 @@ const view = ({ players, results, mistakes }) => ({
 
 test('two tabs that restart at random agree with a simple model after every call', () => {
   const steps = fc.array(step, { maxLength: 40, size: 'max' });
-  const property = fc.property(steps, fc.constantFrom(Infinity, 500), (sequence, spareLimit) => {
-    const medium = { ...memoryMedium(), spareLimit };
+  const property = fc.property(steps, fc.boolean(), (sequence, atomic) => {
+    const medium = { ...memoryMedium(), atomic };
     const tabs = [openStorage(medium), openStorage(medium)];
     const model = simpleModel();
     for (const { tab, restart, call } of sequence) {
@@ -75,7 +75,7 @@ test('two tabs that restart at random agree with a simple model after every call
     }
     const restarted = openStorage(medium).loadAll();
     expect(view(restarted)).toEqual(view(model.loadAll()));
-    expect(restarted).toMatchObject({ trouble: null, keptAside: false });
+    expect(restarted).toMatchObject({ blocked: null, loss: null });
   });
   fc.assert(property, { numRuns: 300 });
 });

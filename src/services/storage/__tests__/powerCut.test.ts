@@ -1,0 +1,183 @@
+import { disk } from '@testing/fakeFileSystem';
+import { aMistake, aPlayer, aResult } from '@testing/records';
+import FIRST_RELEASE from '../../../../e2e/fixtures/device-v1.json';
+import { openStorage } from '..';
+import { deviceMedium } from '../deviceMedium';
+
+jest.mock('expo-file-system', () => jest.requireActual('@testing/fakeFileSystem'));
+
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const DAY = 24 * 60 * MINUTE;
+/** The time from one change to the next. */
+const STEP = 10 * SECOND;
+
+const RUINS = {
+  emptied: () => Buffer.alloc(0),
+  cut: (content) => content.subarray(0, content.length >> 1),
+  zeroFilled: (content) => Buffer.alloc(content.length),
+};
+
+let clockError;
+beforeEach(() => {
+  clockError = Date.UTC(2027, 0, 6);
+  jest.spyOn(Date, 'now').mockImplementation(() => disk.now + clockError);
+});
+afterEach(() => jest.restoreAllMocks());
+
+function start(files) {
+  disk.start(files);
+  const storage = openStorage(deviceMedium);
+  return { storage, loaded: storage.loadAll() };
+}
+
+/** What a start would load after a power cut now, in each of its forms. The disk is left alone. */
+function afterPowerCuts() {
+  const { files } = disk;
+  const ruined = Object.values(RUINS).map(disk.afterPowerCut);
+  const answers = ruined.map((left) => start(left).loaded);
+  disk.start(files);
+  return answers;
+}
+
+/** A class that was set up yesterday. Mila's one mistake counts the changes since. */
+function classroom() {
+  const players = ['mila', 'omar', 'yuki'].map((id) => aPlayer({ id, name: id }));
+  let { storage } = start([]);
+  players.forEach(storage.savePlayer);
+  storage.saveResult(aResult({ playerId: 'yuki' }));
+  disk.now += DAY;
+  ({ storage } = start());
+  disk.now += DAY;
+  let misses = 0;
+  let worstLoss = 0;
+
+  return {
+    restart: () => void ({ storage } = start()),
+    /** Plays on, and tries a power cut after every change. */
+    play(duration) {
+      for (let played = 0; played < duration; played += STEP) {
+        disk.now += STEP;
+        storage.upsertMistake(aMistake({ wrongCount: ++misses }));
+        for (const loaded of afterPowerCuts()) {
+          expect(loaded).toMatchObject({ players, results: [{ playerId: 'yuki' }] });
+          worstLoss = Math.max(worstLoss, (misses - (loaded.mistakes[0]?.wrongCount ?? 0)) * STEP);
+        }
+      }
+    },
+    /** Goes on from what a real power cut leaves. */
+    cutPower() {
+      const restarted = start(disk.afterPowerCut(RUINS.emptied));
+      storage = restarted.storage;
+      misses = restarted.loaded.mistakes[0]?.wrongCount ?? 0;
+    },
+    worstLoss: () => worstLoss,
+  };
+}
+
+/** In minutes of play. The change that brought a snapshot's turn is itself one step. */
+const expectWorstLoss = (room, minutes) =>
+  expect(room.worstLoss()).toBeLessThanOrEqual(minutes * MINUTE + STEP);
+
+test('in a long sitting, a power cut costs at most five minutes of play', () => {
+  const room = classroom();
+  room.play(90 * MINUTE);
+  expectWorstLoss(room, 5);
+});
+
+test.each([0.5, 3, 4.5, 7])('over days of %s minutes each, it costs no more', (minutes) => {
+  const room = classroom();
+  for (let day = 0; day < 12; day++) {
+    room.restart();
+    room.play(minutes * MINUTE);
+    disk.now += DAY;
+  }
+  expectWorstLoss(room, 5);
+});
+
+test('with the app restarted after every change, it costs no more', () => {
+  const room = classroom();
+  for (let played = 0; played < 20 * MINUTE; played += STEP) {
+    room.restart();
+    room.play(STEP);
+  }
+  expectWorstLoss(room, 5);
+});
+
+test('a second power cut soon after the first takes no player', () => {
+  for (let before = STEP; before <= 9 * MINUTE; before += STEP) {
+    const room = classroom();
+    room.play(before);
+    room.cutPower();
+    room.cutPower();
+    room.play(STEP);
+  }
+});
+
+describe.each([
+  ['back a year', -365 * DAY],
+  ['back an hour', -60 * MINUTE],
+  ['back just under four minutes', -4 * MINUTE + STEP],
+  ['back a minute', -MINUTE],
+  ['forward a day', DAY],
+])('with the clock set %s', (_, change) => {
+  test('at any moment of a sitting, a power cut costs at most nine minutes', () => {
+    for (let before = STEP; before <= 4.5 * MINUTE; before += STEP) {
+      const room = classroom();
+      room.play(before);
+      clockError += change;
+      room.play(10 * MINUTE);
+      expectWorstLoss(room, 9);
+    }
+  });
+
+  test('before each short day, it costs no more', () => {
+    const room = classroom();
+    for (let day = 0; day < 12; day++) {
+      clockError += change;
+      room.restart();
+      room.play(3 * MINUTE);
+      disk.now += DAY;
+    }
+    expectWorstLoss(room, 9);
+  });
+});
+
+describe('on a device that the first release saved to', () => {
+  const files = Object.entries(FIRST_RELEASE).map(([name, text]) => [
+    `${name}.json`,
+    Buffer.from(text),
+  ]);
+  const without = (name) => files.filter(([other]) => other !== name);
+  const { version, ...records } = JSON.parse(FIRST_RELEASE['subtraction-save']);
+  const [mila, sasha] = records.players;
+
+  test.each([
+    ['with all its files', files],
+    ['from the main copy alone', without('subtraction-spare.json')],
+    ['from the spare alone', without('subtraction-save.json')],
+  ])('the save opens whole %s', (_, left) => {
+    expect(start(left).loaded).toEqual({ ...records, blocked: null, loss: null });
+  });
+
+  test('a power cut in the first minute after the update loses nothing from before it', () => {
+    start(files).storage.upsertMistake(aMistake({ playerId: mila.id, taskKey: '9-1' }));
+    for (const loaded of afterPowerCuts()) expect(loaded).toMatchObject(records);
+  });
+
+  test.each([
+    ['deletePlayer', 'Mila', [sasha]],
+    ['resetScores', `"playerId":"${mila.id}"`, [mila, sasha]],
+  ])(
+    '%s leaves nothing in any file, and a power cut undoes none of it',
+    (removal, removed, players) => {
+      start(files).storage[removal](mila.id);
+      expect([...disk.files.values()].join()).not.toContain(removed);
+
+      disk.now += MINUTE + SECOND;
+      start().storage.savePlayer(sasha);
+      const results = records.results.filter(({ playerId }) => playerId === sasha.id);
+      for (const loaded of afterPowerCuts()) expect(loaded).toMatchObject({ players, results });
+    },
+  );
+});
