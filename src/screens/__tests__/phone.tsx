@@ -59,7 +59,7 @@ export async function tap(target, thenMs = 450) {
 
 /** Starts the app. Starting it again on the same `texts` is a restart. */
 export async function launch(save, { texts = new Map(), medium = memoryMedium(texts) } = {}) {
-  if (save) texts.set(SAVE, JSON.stringify(save));
+  if (save) for (const name of [SAVE, 'subtraction-spare']) texts.set(name, JSON.stringify(save));
   render(<Root store={openSaveStore(openStorage(medium), Diagnostics)} />);
   await wait(0);
   return { texts, saved: () => JSON.parse(texts.get(SAVE)) };
