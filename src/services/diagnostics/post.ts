@@ -1,6 +1,9 @@
-import { reportingTo, type Diagnostics } from './events';
+import { reportingTo, type Code, type Diagnostics } from './events';
 
 const TIMEOUT_MS = 5000;
+
+/** A fault that repeats, as in a loop, must not become a flood of requests. */
+const REPEAT_MS = 60_000;
 
 interface Sender {
   endpoint: unknown;
@@ -8,22 +11,32 @@ interface Sender {
   platform: string;
 }
 
-/** Fire and forget. With no HTTPS endpoint, nothing is sent. */
-export const postingDiagnostics = ({ endpoint, appVersion, platform }: Sender): Diagnostics =>
-  reportingTo((code) => {
-    if (typeof endpoint !== 'string' || !/^https:\/\//i.test(endpoint)) return;
+/** Fire and forget, each code at most once a minute. With no HTTPS endpoint, nothing is sent. */
+export function postingDiagnostics({ endpoint, appVersion, platform }: Sender): Diagnostics {
+  const sentAt = new Map<Code, number>();
 
-    // React Native has no ready-made timeout signal.
-    const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
-    const forget = () => clearTimeout(timer);
-    fetch(endpoint, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ appVersion, platform, code }),
-      credentials: 'omit',
-      referrerPolicy: 'no-referrer',
-      redirect: 'error',
-      signal: abort.signal,
-    }).then(forget, forget);
+  return reportingTo((code) => {
+    if (typeof endpoint !== 'string' || !/^https:\/\//i.test(endpoint)) return;
+    // Unlike the date, this cannot be set back.
+    const now = performance.now();
+    if (now - (sentAt.get(code) ?? -Infinity) < REPEAT_MS) return;
+    sentAt.set(code, now);
+    post(endpoint, { appVersion, platform, code });
   });
+}
+
+function post(endpoint: string, body: object) {
+  // React Native has no ready-made timeout signal.
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+  const forget = () => clearTimeout(timer);
+  fetch(endpoint, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+    redirect: 'error',
+    signal: abort.signal,
+  }).then(forget, forget);
+}

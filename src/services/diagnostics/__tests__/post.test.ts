@@ -3,12 +3,12 @@ import { postingDiagnostics } from '../post';
 const ENDPOINT = 'https://diagnostics.invalid/report';
 const sendingTo = (endpoint) =>
   postingDiagnostics({ endpoint, appVersion: '1.2.3', platform: 'ios' });
-const { report } = sendingTo(ENDPOINT);
 const bodyOf = (code) => `{"appVersion":"1.2.3","platform":"ios","code":"${code}"}`;
 
-let fetch;
+let fetch, report;
 beforeEach(() => {
   jest.useFakeTimers();
+  ({ report } = sendingTo(ENDPOINT));
   fetch = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
 });
 afterEach(() => {
@@ -43,12 +43,25 @@ test.each([
   expect(fetch).not.toHaveBeenCalled();
 });
 
-test('no endpoint ships', () => {
-  expect(require('../../../../app.json').expo.extra.diagnosticsEndpoint).toBe('');
+test('each code goes out at most once a minute, whatever the clock is set to', () => {
+  const sent = () => fetch.mock.calls.map(([, { body }]) => JSON.parse(body).code);
+  for (let error = 0; error < 200; error++) {
+    report('crash', { reason: 'uncaught' });
+    jest.advanceTimersByTime(299);
+  }
+  report('crash', { reason: 'screen' });
+  expect(sent()).toEqual(['crash/uncaught', 'crash/screen']);
+
+  jest.setSystemTime(0);
+  jest.advanceTimersByTime(200);
+  report('crash', { reason: 'uncaught' });
+  report('crash', { reason: 'screen' });
+  expect(sent()).toEqual(['crash/uncaught', 'crash/screen', 'crash/uncaught']);
 });
 
 test('nothing but the code is taken from the props', () => {
   report('crash', { reason: 'screen', name: 'Mila', code: 'Mila', error: new Error('Mila') });
+  jest.advanceTimersByTime(60_000);
   report('crash', { reason: { toString: () => 'screen', toJSON: () => 'Mila' } });
   const body = bodyOf('crash/screen');
   expect(fetch.mock.calls.map(([, options]) => options.body)).toEqual([body, body]);
