@@ -12,6 +12,10 @@
       #root {
         height: 100%;
       }
+      html {
+        /* Stars, bars and keys are told apart by their fills, which forced colours would erase. */
+        forced-color-adjust: none;
+      }
       body {
         overflow: hidden;
         overscroll-behavior: none;

@@ -19,16 +19,20 @@ function read(path) {
   return { plain, gzip: gzipSync(plain) };
 }
 
-/** Serves a web export on a free loopback port, gzipped, and never from the browser's cache. */
-async function serve(folder) {
+/**
+ * Serves a web export on a free loopback port, gzipped, and never from the browser's cache. `base`
+ * puts it in a sub-folder of the site.
+ */
+async function serve(folder, base = '') {
   const files = new Map(
     readdirSync(folder, { recursive: true })
       .filter((path) => statSync(join(folder, path)).isFile())
-      .map((path) => [`/${path.replaceAll(sep, '/')}`, read(join(folder, path))]),
+      .map((path) => [`${base}/${path.replaceAll(sep, '/')}`, read(join(folder, path))]),
   );
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url, 'http://localhost');
-    const path = pathname === '/' ? '/index.html' : decodeURIComponent(pathname);
+    if (pathname === base) return response.writeHead(301, { Location: `${base}/` }).end();
+    const path = decodeURIComponent(pathname).replace(/\/$/, '/index.html');
     if (!files.has(path)) return response.writeHead(404).end();
     // A browser asks for sound as it is.
     const gzip = /gzip/.test(request.headers['accept-encoding'] ?? '');
@@ -43,7 +47,7 @@ async function serve(folder) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${server.address().port}${base}`,
     close: () => server.close().closeAllConnections(),
   };
 }

@@ -58,3 +58,7 @@ test('the diagnostics endpoint is empty or HTTPS, and no update is fetched', () 
   expect(config.extra.diagnosticsEndpoint).toMatch(/^$|^https:\/\/\S+$/);
   expect(config.updates.enabled).toBe(false);
 });
+
+test("the web export's base address does not reach a phone's assets", () => {
+  expect(config.experiments?.baseUrl).toBeUndefined();
+});

@@ -1,13 +1,8 @@
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactNode } from 'react';
-import fredoka from '@assets/fonts/Fredoka_600SemiBold.ttf';
-import nunito from '@assets/fonts/Nunito_700Bold.ttf';
-import { ICON_FONT, IconFontContext } from '@/components/Icon';
-import { typeface } from '@/constants/theme';
+import { ICON_FONT, IconFontFailedContext } from '@/components/Icon';
 import { Diagnostics } from '@/services/diagnostics';
-import { WAITS_FOR_FONTS } from './loading';
-
-const TEXT_FONTS = { [typeface.display]: fredoka, [typeface.body]: nunito };
+import { TEXT_FONTS } from './textFonts';
 
 function useFontStatus(fonts: Parameters<typeof useFonts>[0]) {
   const [loaded, error] = useFonts(fonts);
@@ -17,10 +12,13 @@ function useFontStatus(fonts: Parameters<typeof useFonts>[0]) {
   return loaded ? 'loaded' : error ? 'failed' : 'loading';
 }
 
-/** Loads the fonts. If one fails, the app goes on in the system's own. */
+/**
+ * Waits for the fonts, as text that a phone lays out before then keeps the wrong one. If one fails,
+ * the app goes on in the system's own.
+ */
 export function Fonts({ children }: { children: ReactNode }) {
   const icons = useFontStatus(ICON_FONT);
   const text = useFontStatus(TEXT_FONTS);
-  if (WAITS_FOR_FONTS && text === 'loading') return null;
-  return <IconFontContext value={icons}>{children}</IconFontContext>;
+  if (icons === 'loading' || text === 'loading') return null;
+  return <IconFontFailedContext value={icons === 'failed'}>{children}</IconFontFailedContext>;
 }

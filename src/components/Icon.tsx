@@ -1,40 +1,20 @@
-import FontAwesome from '@expo/vector-icons/FontAwesome';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { createContext, use } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import codePoints from '@assets/fonts/Icons.json';
+import font from '@assets/fonts/Icons.ttf';
+import icons from '@/constants/icons.json';
 import { palette } from '@/constants/theme';
 
-/** Each icon's glyph, and a symbol that stands in for it, since a child has no label to go by. */
-const ICONS = {
-  add: ['plus', '+'],
-  alert: ['exclamation-triangle', '!'],
-  back: ['arrow-left', '←'],
-  book: ['book', '≡'],
-  check: ['check', '✓'],
-  cross: ['times', '✕'],
-  down: ['arrow-down', '↓'],
-  edit: ['pencil', '✎'],
-  footprint: ['paw', '·'],
-  gear: ['cog', '✲'],
-  home: ['home', '⌂'],
-  link: ['external-link', '→'],
-  lock: ['lock', '⊠'],
-  next: ['arrow-right', '→'],
-  pause: ['pause', '‖'],
-  play: ['play', '►'],
-  returning: ['refresh', '↺'],
-  retry: ['repeat', '↻'],
-  star: ['star', '★'],
-  starOutline: ['star-o', '☆'],
-  subtract: ['minus', '−'],
-  trash: ['trash', '✕'],
-  unlocked: ['unlock', '✓'],
-} as const satisfies Record<string, [keyof typeof FontAwesome.glyphMap, string]>;
+/** To add one, list it in icons.json and run scripts/make-icons.mjs. */
+export type IconName = keyof typeof icons;
 
-export type IconName = keyof typeof ICONS;
+const Glyph = createIconSet(codePoints, 'Icons', font);
 
-export const ICON_FONT = FontAwesome.font;
+export const ICON_FONT = Glyph.font;
 
-export const IconFontContext = createContext<'loading' | 'loaded' | 'failed'>('loaded');
+/** Without the font each icon shows as a plain symbol, since a child has no label to go by. */
+export const IconFontFailedContext = createContext(false);
 
 interface Props {
   name: IconName;
@@ -43,15 +23,15 @@ interface Props {
 }
 
 export function Icon({ name, size, color = palette.ink }: Props) {
-  const font = use(IconFontContext);
-  const [glyph, standIn] = ICONS[name];
+  const fontFailed = use(IconFontFailedContext);
   return (
     <View aria-hidden style={[styles.box, { minWidth: size, height: size }]}>
-      {font === 'loaded' && <FontAwesome name={glyph} size={size} color={color} />}
-      {font === 'failed' && (
+      {fontFailed ? (
         <Text allowFontScaling={false} style={{ color, fontSize: size, lineHeight: size }}>
-          {standIn}
+          {icons[name].fallback}
         </Text>
+      ) : (
+        <Glyph name={name} size={size} color={color} />
       )}
     </View>
   );

@@ -12,6 +12,8 @@ export type Routes = {
   Play: RunSetup;
   Result: RunSetup & { score: number; hadTrophy: boolean };
   Trophies: { playerId: string };
+  /** In a browser only: the screen that was asked for before its code had arrived. */
+  Waiting: { name: string; params?: object };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

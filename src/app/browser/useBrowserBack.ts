@@ -1,0 +1,43 @@
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { Routes } from '@/types/routes';
+
+/**
+ * Makes the browser's Back act as a phone's. The history holds an entry for each screen above the
+ * picker, so on the picker Back leaves the page.
+ */
+export function useBrowserBack(navigation: NavigationContainerRefWithCurrent<Routes>) {
+  useEffect(() => {
+    const screenDepth = () => navigation.getRootState()?.index ?? 0;
+    const entryDepth = (): number => history.state?.depth ?? 0;
+
+    /** Travels and never pushes: Chrome's Back skips a page that adds an entry without a tap. */
+    function returnToScreensEntry() {
+      const steps = screenDepth() - entryDepth();
+      if (steps !== 0) history.go(steps);
+    }
+
+    function followScreens() {
+      for (let depth = entryDepth() + 1; depth <= screenDepth(); depth++) {
+        history.pushState({ depth }, '');
+      }
+      returnToScreensEntry();
+    }
+
+    function followHistory() {
+      const before = screenDepth();
+      if (entryDepth() < before) navigation.goBack();
+      // A screen may hold Back, as a game does to pause. Forward is undone too.
+      if (screenDepth() === before) returnToScreensEntry();
+    }
+
+    // A reload or a crash starts at the picker, on whichever entry was open.
+    returnToScreensEntry();
+    const unsubscribe = navigation.addListener('state', followScreens);
+    window.addEventListener('popstate', followHistory);
+    return () => {
+      unsubscribe();
+      window.removeEventListener('popstate', followHistory);
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { pictures } from '@/constants/art';
+import { afterPaint } from '@/services/afterPaint';
+
+/** Held on to, so that the browser keeps them when the network goes. */
+const fetchedPictures = new Map<string, HTMLImageElement>();
+
+function fetchPictures() {
+  for (const picture of Object.values(pictures)) {
+    const src = Asset.fromModule(picture).uri;
+    fetchedPictures.set(src, Object.assign(new Image(), { src }));
+  }
+}
+
+/**
+ * Downloads all that the picker did without, so that an open page plays offline. `download` tries
+ * again, or joins the try that is under way.
+ */
+export function useLaterScreens() {
+  const [screens, setScreens] = useState<ReactElement>();
+
+  const download = useCallback(async () => {
+    const code = import('../laterScreens');
+    fetchPictures();
+    setScreens((await code).laterScreens);
+  }, []);
+
+  useEffect(() => {
+    // Any sooner, it would compete with the picker's fonts for the network.
+    document.fonts.ready
+      .then(() => new Promise<void>(afterPaint))
+      .then(download)
+      .catch(() => {
+        // The waiting screen tries again when a screen is asked for.
+      });
+  }, [download]);
+
+  return { screens, download };
+}
