@@ -4,8 +4,7 @@
 import { Buffer } from 'node:buffer';
 import { icons as noto } from '@iconify-json/noto';
 import sharp from 'sharp';
-
-const PICTURES = 'zebra giraffe elephant turtle duck pig hedgehog cat trophy'.split(' ');
+import { AVATARS } from './avatars.mjs';
 
 const art = (name) => noto.icons[name].body;
 
@@ -35,7 +34,7 @@ const emblem = (scale) => `
     <rect x="84" y="29.5" width="24" height="7" rx="3.5" fill="#3B3026" />
   </g>`;
 
-for (const name of PICTURES)
+for (const name of [...AVATARS, 'trophy'])
   await draw(`pictures/${name}`, name === 'zebra' ? 384 : 256, art(name));
 await draw('pictures/trophy-outline', 256, outline(art('trophy')));
 await draw('app/icon', 1024, `<rect width="128" height="128" fill="#6FC27B" />${emblem(0.96)}`);
