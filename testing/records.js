@@ -50,4 +50,7 @@ const aSave = (fields) => ({
   ...fields,
 });
 
-module.exports = { ALL_TASKS, aMistake, aPlayer, aResult, aSave, passedGames, upTo, WHEN };
+const aClass = (size) =>
+  aSave({ players: upTo(size).map((n) => aPlayer({ id: `p${n}`, name: `Child ${n}` })) });
+
+module.exports = { aClass, ALL_TASKS, aMistake, aPlayer, aResult, aSave, passedGames, upTo, WHEN };

@@ -1,11 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { css } from 'react-native-reanimated';
 import { palette, space, tones } from '@/constants/theme';
 import { LabelledButton } from './Buttons';
 import { fadeIn, Motion, type Effect } from './Motion';
 import { Panel } from './Panel';
+import { Scroller } from './Scroller';
 import { Words } from './Typography';
+import { useAnnouncement } from './useAnnouncement';
+import { useBackGuard } from './useBackGuard';
 
 /** A child who guesses at the gate will get through it, but will not hold a button this long. */
 const HOLD_MS = 1200;
@@ -13,18 +16,31 @@ const HOLD_MS = 1200;
 interface Props {
   question: string;
   consequence: string;
-  /** Completes "Hold to …". */
-  verb: string;
+  /** What the question is about. */
+  subject: { picture: ReactNode; label: string };
+  /** The words on the button that goes ahead. */
+  answer: string;
+  /** Whether that button has to be held. */
+  held: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** A screen's cover that asks before something is destroyed. */
-export function Confirmation({ question, consequence, verb, onConfirm, onCancel }: Props) {
+/** A screen's cover that asks before something is destroyed. Going back cancels it. */
+export function Confirmation(props: Props) {
+  const { question, consequence, subject, answer, held, onConfirm, onCancel } = props;
+  useBackGuard(true, onCancel);
+  useAnnouncement(`${question} ${consequence}`);
+
   return (
-    <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+    <Scroller style={styles.scrim} contentContainerStyle={styles.centre}>
       <Panel role="alertdialog" aria-label={question} style={styles.dialog}>
-        <Words style={styles.question}>{question}</Words>
+        <View style={styles.heading}>
+          <View accessible role="img" aria-label={subject.label}>
+            {subject.picture}
+          </View>
+          <Words style={styles.question}>{question}</Words>
+        </View>
         <Words>{consequence}</Words>
         <View style={styles.buttons}>
           <LabelledButton
@@ -32,21 +48,21 @@ export function Confirmation({ question, consequence, verb, onConfirm, onCancel 
             label="Cancel"
             icon="cross"
             tone={tones.purple}
-            style={styles.button}
+            style={styles.cancel}
             onPress={onCancel}
           />
           <LabelledButton
             testID="confirm"
-            label={`Hold to ${verb}`}
+            label={answer}
             icon="trash"
-            tone={tones.resting}
-            style={styles.button}
-            whilePressed={<Gauge onFull={onConfirm} />}
+            tone={tones.coral}
+            whilePressed={held && <Gauge onFull={onConfirm} />}
+            onPress={held ? undefined : onConfirm}
             onActivate={onConfirm}
           />
         </View>
       </Panel>
-    </ScrollView>
+    </Scroller>
   );
 }
 
@@ -78,8 +94,15 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: palette.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
   dialog: { width: '100%', maxWidth: 460, padding: space.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   question: { fontSize: 21 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: space.sm },
-  button: { flexGrow: 1 },
-  gauge: { ...StyleSheet.absoluteFillObject, backgroundColor: tones.coral.face },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 12,
+    marginTop: space.sm,
+  },
+  cancel: { flexGrow: 1 },
+  gauge: { ...StyleSheet.absoluteFillObject, backgroundColor: tones.coral.tint },
 });

@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { space } from '@/constants/theme';
+import { Scroller } from './Scroller';
 
-/** The scrolling column of an adult's screen. */
+/** The column that an adult's screen keeps to, however wide the window is. */
+export const pageColumn: ViewStyle = {
+  width: '100%',
+  maxWidth: 860,
+  alignSelf: 'center',
+  paddingHorizontal: space.xs,
+};
+
+/** The part of an adult's screen that scrolls. What follows it stays in view. */
 export function Page({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      contentContainerStyle={styles.column}
-      // Otherwise the first tap on a control would only close the keyboard.
-      keyboardShouldPersistTaps="always"
+    <Scroller
+      style={styles.page}
+      contentContainerStyle={[pageColumn, styles.content]}
       automaticallyAdjustKeyboardInsets
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: 860,
-    alignSelf: 'center',
-    gap: 12,
-    paddingHorizontal: space.xs,
-    paddingBottom: space.md,
-  },
+  page: { flexGrow: 0 },
+  content: { gap: 12, paddingBottom: space.sm },
 });

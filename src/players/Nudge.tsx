@@ -15,6 +15,8 @@ export function Nudge({ moving }: { moving: boolean }) {
     const loop = Animated.loop(
       Animated.timing(beat, { toValue: 1, duration: 1100, useNativeDriver }),
     );
+    // A native loop repeats from the value that it starts at, which would be where the last stopped.
+    beat.setValue(0);
     loop.start();
     return () => loop.stop();
   }, [beat, moving]);

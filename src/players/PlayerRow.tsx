@@ -4,7 +4,7 @@ import { LabelledButton } from '@/components/Buttons';
 import { Panel } from '@/components/Panel';
 import { Picture } from '@/components/Picture';
 import { Words } from '@/components/Typography';
-import { space, tones } from '@/constants/theme';
+import { space, target, tones } from '@/constants/theme';
 import type { Player } from '@/types/records';
 
 interface Props {
@@ -12,6 +12,9 @@ interface Props {
   onEdit: (id: string) => void;
   onDelete: (id: string) => void;
 }
+
+/** How tall a row is while its name and buttons share a line. */
+export const PLAYER_ROW_HEIGHT = target.snug + 2 * space.sm;
 
 export const PlayerRow = memo(function PlayerRow({ player, onEdit, onDelete }: Props) {
   return (
@@ -26,7 +29,7 @@ export const PlayerRow = memo(function PlayerRow({ player, onEdit, onDelete }: P
           label={`Edit ${player.name}`}
           text="Edit"
           icon="edit"
-          tone={tones.resting}
+          tone={tones.blue}
           onPress={() => onEdit(player.id)}
         />
         <LabelledButton
@@ -34,7 +37,7 @@ export const PlayerRow = memo(function PlayerRow({ player, onEdit, onDelete }: P
           label={`Delete ${player.name}`}
           text="Delete"
           icon="trash"
-          tone={tones.resting}
+          tone={tones.coral}
           onPress={() => onDelete(player.id)}
         />
       </View>
@@ -44,6 +47,8 @@ export const PlayerRow = memo(function PlayerRow({ player, onEdit, onDelete }: P
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

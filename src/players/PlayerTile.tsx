@@ -4,7 +4,7 @@ import { Picture } from '@/components/Picture';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
 import { animalTones } from '@/constants/art';
-import { radius, space, tones } from '@/constants/theme';
+import { EDGE_DEPTH, radius, space, tones } from '@/constants/theme';
 import type { Player } from '@/types/records';
 import { PlayerName } from './PlayerName';
 
@@ -14,6 +14,16 @@ interface Props {
   onPick: (id: string) => void;
 }
 
+const PICTURE_SHARE = 0.5;
+
+const NAME_GAP = 2;
+
+const NAME_LINE = 25;
+
+/** How tall a tile is, unless its name needs more room. */
+export const tileHeight = (width: number): number =>
+  Math.ceil(width * PICTURE_SHARE) + 4 * space.sm + NAME_GAP + NAME_LINE + EDGE_DEPTH;
+
 export const PlayerTile = memo(function PlayerTile({ player, width, onPick }: Props) {
   const { id, name, avatar } = player;
   return (
@@ -21,9 +31,11 @@ export const PlayerTile = memo(function PlayerTile({ player, width, onPick }: Pr
       {({ pressed }) => (
         <Raised tone={tones.plain} pressed={pressed} corner={radius.tile} style={styles.card}>
           <View style={[styles.frame, { backgroundColor: animalTones[avatar].tint }]}>
-            <Picture name={avatar} size={width * 0.52} />
+            <Picture name={avatar} size={width * PICTURE_SHARE} />
           </View>
-          <PlayerName name={name} size={width < 160 ? 18 : 22} />
+          <View style={styles.name}>
+            <PlayerName name={name} size={width < 160 ? 18 : 22} />
+          </View>
         </Raised>
       )}
     </Tappable>
@@ -31,7 +43,8 @@ export const PlayerTile = memo(function PlayerTile({ player, width, onPick }: Pr
 });
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'flex-start', gap: 6, padding: space.sm },
+  card: { justifyContent: 'flex-start', gap: NAME_GAP, padding: space.sm },
+  name: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   frame: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -4,25 +4,32 @@ import { Panel } from '@/components/Panel';
 import { Numeral, Words } from '@/components/Typography';
 import type { Range } from '@/constants/players';
 import { space, target, tones } from '@/constants/theme';
+import { announce } from '@/services/announce';
 
 interface Props {
   /** The first part of its test IDs. */
   id: string;
   label: string;
-  note: string;
+  /** Says what a value does. */
+  noteFor: (value: number) => string;
   range: Range;
   value: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ id, label, note, range, value, onChange }: Props) {
+export function Stepper({ id, label, noteFor, range, value, onChange }: Props) {
+  function step(next: number) {
+    onChange(next);
+    announce(`${label}: ${next}. ${noteFor(next)}`);
+  }
+
   return (
     <Panel style={styles.panel}>
       <View style={styles.row}>
         <Words look="label" style={styles.label}>
           {label}
         </Words>
-        <View aria-live="polite" style={styles.controls}>
+        <View style={styles.controls}>
           <RoundButton
             testID={`${id}-minus`}
             label={`Fewer ${label.toLowerCase()}`}
@@ -30,7 +37,7 @@ export function Stepper({ id, label, note, range, value, onChange }: Props) {
             size={target.snug}
             tone={tones.blue}
             disabled={value <= range.min}
-            onPress={() => onChange(value - 1)}
+            onPress={() => step(value - 1)}
           />
           <Numeral testID={`${id}-value`} size={30} style={styles.value}>
             {value}
@@ -42,11 +49,11 @@ export function Stepper({ id, label, note, range, value, onChange }: Props) {
             size={target.snug}
             tone={tones.blue}
             disabled={value >= range.max}
-            onPress={() => onChange(value + 1)}
+            onPress={() => step(value + 1)}
           />
         </View>
       </View>
-      <Words look="note">{note}</Words>
+      <Words look="note">{noteFor(value)}</Words>
     </Panel>
   );
 }

@@ -1,22 +1,33 @@
-import { LONGEST_NAME } from '@/constants/players';
+import { LONGEST_NAME, LONGEST_NAME_WITH_MARKS } from '@/constants/players';
 
 export type NameCheck = { name: string } | { refusal: string };
 
-/** Direction marks and zero-width spaces, which come along unseen with pasted text. */
-const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// For a phone, Babel spells each property out as ranges, so none of this relies on Hermes's tables.
 
-/** Joiners and fillers belong inside some names, but show nothing by themselves. */
-const BLANK = /^(?:[ \u115f\u1160\u2800\u3164\uffa0]|\u200c|\u200d|\ufe0f)*$/;
+/** Direction marks and zero-width spaces, which come along unseen with pasted text. */
+const UNSEEN = /[\p{Bidi_Control}\u00ad\u200b\u2060\ufeff]/gu;
+
+/** Accents, vowel signs and joiners, which belong to the letter before them. */
+const MARKS = /[\p{Mark}\p{Join_Control}]/gu;
+
+/** What shows nothing. The empty Braille cell is a symbol to Unicode, so it is named. */
+const BLANK = /^[\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\s\u2800]*$/u;
+
+/** Code points, not UTF-16 units, so that a limit is the same in every script. */
+const lengthOf = (text: string) => Array.from(text).length;
 
 /** Tidies a name as it was typed, or says why it cannot be used. */
 export function checkName(typed: string): NameCheck {
-  const name = typed.normalize('NFC').replace(UNSEEN, '').replace(/\s+/g, ' ').trim();
-  if (BLANK.test(name)) return { refusal: 'Type a name.' };
+  const name = typed.replace(UNSEEN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  const letters = name.replace(MARKS, '');
+  if (BLANK.test(letters)) return { refusal: 'Type a name.' };
 
-  // Code points, not UTF-16 units, so that the limit is the same in every script.
-  const { length } = Array.from(name);
+  const length = lengthOf(letters);
   if (length > LONGEST_NAME) {
     return { refusal: `A name can have ${LONGEST_NAME} characters. This one has ${length}.` };
+  }
+  if (lengthOf(name) > LONGEST_NAME_WITH_MARKS) {
+    return { refusal: 'This name has too many accents or other marks.' };
   }
   return { name };
 }

@@ -1,48 +1,90 @@
 import { useState } from 'react';
 import { MOST_PLAYERS, PLAYER_DEFAULTS } from '@/constants/players';
+import { announce } from '@/services/announce';
 import { timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { useFailureSentence } from '@/state/useFailureSentence';
 import { useSave, useSaveStore } from '@/state/useSave';
 import type { Player } from '@/types/records';
+import { leastUsedAvatar } from './avatar';
 import { checkName } from './name';
+import { useDeletePlayer } from './useDeletePlayer';
 
 const DEVICE_FULL = `A device holds up to ${MOST_PLAYERS} players. Delete one before you add another.`;
+
+const EDITABLE = ['name', 'avatar', 'tasksPerGame', 'repeats'] as const;
+
+type Outcome = { kind: 'refused'; refusal: string } | { kind: 'failed' } | { kind: 'reset' };
+
+const newPlayer = (others: readonly Player[]): Player => ({
+  id: newId(),
+  name: '',
+  ...PLAYER_DEFAULTS,
+  avatar: leastUsedAvatar(others),
+  createdAt: timestamp(),
+});
 
 /** A player being edited. What was typed stays, whatever stops it from being saved. */
 export function useDraft(saved: Player | undefined) {
   const store = useSaveStore();
-  // A new player's id is made once, so that saving again after a failure cannot add a twin.
-  const [draft, setDraft] = useState<Player>(
-    () => saved ?? { id: newId(), name: '', ...PLAYER_DEFAULTS, createdAt: timestamp() },
-  );
-  const [nameRefusal, setNameRefusal] = useState<string>();
-  const [failed, setFailed] = useState(false);
+  const deletePlayer = useDeletePlayer();
   const failureSentence = useFailureSentence();
   const [isNew] = useState(!saved);
-  const full = useSave(
-    ({ players }) => players.length >= MOST_PLAYERS && !players.some(({ id }) => id === draft.id),
-  );
+  // A new player's id is made once, so that saving again after a failure cannot add a twin.
+  const [original] = useState(() => saved ?? newPlayer(store.getState().players));
+  const [draft, setDraft] = useState(original);
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [attempts, setAttempts] = useState(0);
+  const full = useSave(({ players }) => isNew && players.length >= MOST_PLAYERS);
 
-  /** Passes on whether a change was saved, and remembers it for the message. */
-  function noting(done: boolean) {
-    setFailed(!done);
-    return done;
-  }
-
-  function save(): boolean {
-    const check = checkName(draft.name);
-    if ('refusal' in check) setNameRefusal(check.refusal);
-    const put = isNew ? store.addPlayer : store.updatePlayer;
-    return 'name' in check && !full && noting(put({ ...draft, name: check.name }));
+  function report(latest: Outcome | undefined) {
+    setOutcome(latest);
+    setAttempts(attempts + 1);
   }
 
   function change(fields: Partial<Player>) {
     setDraft((before) => ({ ...before, ...fields }));
-    if ('name' in fields) setNameRefusal(undefined);
+    if ('name' in fields && outcome?.kind === 'refused') setOutcome(undefined);
   }
 
-  const failure = failed ? failureSentence : undefined;
-  const problem = full ? DEVICE_FULL : (nameRefusal ?? failure);
-  return { draft, change, save, noting, problem, nameRefused: nameRefusal !== undefined };
+  /** Says whether the editor's work is done. */
+  function save(): boolean {
+    // A saved name that was not touched stays as it is, whatever rules it was saved under.
+    const untouched = !isNew && draft.name === original.name;
+    const check = untouched ? { name: draft.name } : checkName(draft.name);
+    if (full || 'refusal' in check) {
+      report('refusal' in check ? { kind: 'refused', ...check } : undefined);
+      return false;
+    }
+
+    const put = isNew ? store.addPlayer : store.updatePlayer;
+    if (!put({ ...draft, name: check.name })) {
+      report({ kind: 'failed' });
+      return false;
+    }
+    const stored = store.getState().players.some(({ id }) => id === draft.id);
+    if (stored) announce(`${check.name} is saved.`);
+    return true;
+  }
+
+  function messageText(): string | undefined {
+    if (full) return DEVICE_FULL;
+    if (outcome?.kind === 'refused') return outcome.refusal;
+    if (outcome?.kind === 'failed') return failureSentence;
+    return outcome && 'The scores are reset.';
+  }
+
+  const text = messageText();
+  return {
+    draft,
+    edited: EDITABLE.some((field) => draft[field] !== original[field]),
+    nameRefused: outcome?.kind === 'refused',
+    message: text ? { text, isProblem: outcome?.kind !== 'reset' } : undefined,
+    /** Rises with every outcome, so that the same message can be spoken again. */
+    attempts,
+    change,
+    save,
+    resetScores: () => report({ kind: store.resetScores(draft.id) ? 'reset' : 'failed' }),
+    remove: () => report(deletePlayer(original) ? undefined : { kind: 'failed' }),
+  };
 }

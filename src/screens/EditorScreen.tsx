@@ -1,47 +1,82 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Back } from '@/components/Back';
 import { LabelledButton } from '@/components/Buttons';
-import { Page } from '@/components/Page';
+import { Page, pageColumn } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { Words } from '@/components/Typography';
+import { useBackGuard } from '@/components/useBackGuard';
 import { useStage } from '@/components/useStage';
 import { REPEATS, TASKS_PER_GAME } from '@/constants/players';
 import { tones } from '@/constants/theme';
 import { AvatarChoice } from '@/players/AvatarChoice';
+import { EditorMessage } from '@/players/EditorMessage';
 import { NameField } from '@/players/NameField';
 import { PlayerConfirmation, type Removal } from '@/players/PlayerConfirmation';
 import { Stepper } from '@/players/Stepper';
-import { useDeletePlayer } from '@/players/useDeletePlayer';
 import { useDraft } from '@/players/useDraft';
-import { missesAllowed } from '@/practice/rules';
-import { usePlayer, useSaveStore } from '@/state/useSave';
+import { allowanceNote } from '@/practice/allowance';
+import { usePlayer } from '@/state/useSave';
 import type { ScreenProps } from '@/types/routes';
 
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
+  const { width, height } = useStage();
   // Sideways, the keyboard leaves little but the top bar, so the name joins Save there. This goes
   // by width alone, because a browser's keyboard changes the height.
-  const nameInBar = useStage().width >= 500;
-  const store = useSaveStore();
+  const nameInBar = width >= 500;
+  // Reset and Delete stay in view, unless that would leave no room for the settings.
+  const removalsPinned = height >= 200;
   const saved = usePlayer(route.params?.playerId);
-  const { draft, change, save, noting, problem, nameRefused } = useDraft(saved);
-  const deletePlayer = useDeletePlayer();
+  const { draft, edited, nameRefused, message, attempts, change, save, resetScores, remove } =
+    useDraft(saved);
   const [removal, setRemoval] = useState<Removal>();
-  const [wasReset, setWasReset] = useState(false);
+
+  // A confirmation answers Back by itself.
+  useBackGuard(edited && !removal, () => ask('discard'));
+
+  const close = useCallback(() => {
+    const managing = navigation.getState().routes.some(({ name }) => name === 'Players');
+    navigation.popTo(managing ? 'Players' : 'Picker');
+  }, [navigation]);
+
+  // Another tab can delete the player.
+  const gone = route.params !== undefined && !saved;
+  useEffect(() => {
+    if (gone && navigation.isFocused()) close();
+  }, [gone, navigation, close]);
 
   function ask(about: Removal) {
     Keyboard.dismiss();
     setRemoval(about);
   }
 
-  function remove() {
+  function confirm(about: Removal) {
     setRemoval(undefined);
-    if (removal === 'reset') setWasReset(noting(store.resetScores(draft.id)));
-    else noting(deletePlayer(draft.id));
+    if (about === 'reset') resetScores();
+    else if (about === 'delete') remove();
+    else close();
   }
 
   const name = (
     <NameField value={draft.name} refused={nameRefused} onChange={(name) => change({ name })} />
+  );
+
+  const removals = saved && (
+    <View style={styles.row}>
+      <LabelledButton
+        testID="reset-scores"
+        label="Reset scores"
+        icon="retry"
+        tone={tones.coral}
+        onPress={() => ask('reset')}
+      />
+      <LabelledButton
+        testID="delete-player"
+        label="Delete"
+        icon="trash"
+        tone={tones.coral}
+        onPress={() => ask('delete')}
+      />
+    </View>
   );
 
   return (
@@ -55,34 +90,29 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           label="Save"
           icon="check"
           tone={tones.green}
-          onPress={() => save() && navigation.goBack()}
+          onPress={() => save() && close()}
         />
       }
       cover={
-        saved &&
         removal && (
           <PlayerConfirmation
             removal={removal}
-            name={saved.name}
-            onConfirm={remove}
+            player={saved ?? draft}
+            onConfirm={() => confirm(removal)}
             onCancel={() => setRemoval(undefined)}
           />
         )
       }
     >
       {!nameInBar && <View>{name}</View>}
-      {problem && (
-        <Words testID="editor-problem" role="alert" look="warning" style={styles.problem}>
-          {problem}
-        </Words>
-      )}
+      {message && <EditorMessage key={attempts} {...message} />}
       <Page>
         <AvatarChoice value={draft.avatar} onChange={(avatar) => change({ avatar })} />
         <View style={styles.row}>
           <Stepper
             id="tasks"
             label="Tasks per game"
-            note={`Different tasks in one game. ${allowance(draft.tasksPerGame)}`}
+            noteFor={(tasks) => `The most tasks in one game. ${allowanceNote(tasks)}`}
             range={TASKS_PER_GAME}
             value={draft.tasksPerGame}
             onChange={(tasksPerGame) => change({ tasksPerGame })}
@@ -90,41 +120,17 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           <Stepper
             id="repeats"
             label="Repeats"
-            note="Right answers that a missed task needs before it is done."
+            noteFor={() => 'Right answers that a missed task needs before it is done.'}
             range={REPEATS}
             value={draft.repeats}
             onChange={(repeats) => change({ repeats })}
           />
         </View>
-        {saved && (
-          <View style={[styles.row, styles.removals]}>
-            <LabelledButton
-              testID="reset-scores"
-              label="Reset scores"
-              icon="retry"
-              onPress={() => ask('reset')}
-            />
-            <LabelledButton
-              testID="delete-player"
-              label="Delete"
-              icon="trash"
-              onPress={() => ask('delete')}
-            />
-            {wasReset && <Words role="alert">The scores are reset.</Words>}
-          </View>
-        )}
+        {!removalsPinned && removals}
       </Page>
+      {removalsPinned && removals && <View style={pageColumn}>{removals}</View>}
     </Screen>
   );
 }
 
-function allowance(tasks: number): string {
-  const misses = missesAllowed(tasks);
-  return `Passing allows ${misses === 0 ? 'no' : misses} ${misses === 1 ? 'miss' : 'misses'}.`;
-}
-
-const styles = StyleSheet.create({
-  problem: { flexShrink: 0, textAlign: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  removals: { alignItems: 'center' },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 } });

@@ -1,41 +1,41 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Back } from '@/components/Back';
 import { RoundButton } from '@/components/Buttons';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
 import { Numeral } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
 import { palette, radius, space, tones } from '@/constants/theme';
-import { newProblem, type GateProblem } from '@/gate/problem';
+import { Countdown } from '@/gate/Countdown';
+import { useGate } from '@/gate/useGate';
 import type { ScreenProps } from '@/types/routes';
 
 const PATIENCE_MS = 30_000;
 
-let lastProblem: GateProblem | undefined;
-
 export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
   const { width, landscape, control } = useStage();
-  const [problem] = useState(() => newProblem(Math.random, lastProblem));
+  const { problem, secondsLeft, answer } = useGate();
   const { left, right, choices } = problem;
+  const waiting = !!secondsLeft;
 
   useEffect(() => {
-    lastProblem = problem;
     const timer = setTimeout(navigation.goBack, PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, [navigation, problem]);
+  }, [navigation]);
 
   // Replacing the gate means that Back never lands on it.
   const choose = (value: number) =>
-    value === left * right ? navigation.replace(route.params.target) : navigation.goBack();
+    answer(value) ? navigation.replace(route.params.target) : navigation.goBack();
 
   const columns = landscape ? 6 : 3;
   const size = Math.floor(Math.min(88, (width - 2 * space.lg - 2) / columns - space.sm));
 
   return (
     <Screen testID="screen-gate" lead={<Back />}>
-      <View style={[styles.centre, { paddingBottom: control * 0.75 }]}>
+      <Scroller contentContainerStyle={styles.centre}>
         <Panel style={styles.card}>
           <View style={styles.row}>
             <Icon name="lock" size={36} color={palette.softInk} />
@@ -52,20 +52,26 @@ export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
                 size={size}
                 corner={radius.button}
                 tone={tones.purple}
+                disabled={waiting}
                 onPress={() => choose(value)}
               >
-                <Numeral size={28}>{value}</Numeral>
+                <Numeral size={28} color={waiting ? palette.softInk : palette.ink}>
+                  {value}
+                </Numeral>
               </RoundButton>
             ))}
           </View>
+          {secondsLeft !== undefined && <Countdown secondsLeft={secondsLeft} />}
         </Panel>
-      </View>
+        {/* Lifts the card to the middle of the screen, as far as there is room. */}
+        <View style={{ flexGrow: 1, maxHeight: control * 0.75 }} />
+      </Scroller>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   card: {
     alignItems: 'center',
     gap: space.md,

@@ -2,22 +2,29 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Back } from '@/components/Back';
 import { LabelledButton } from '@/components/Buttons';
-import { Page } from '@/components/Page';
+import { pageColumn } from '@/components/Page';
+import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
+import { Scroller } from '@/components/Scroller';
 import { Title } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
 import { space, tones } from '@/constants/theme';
 import { PlayerConfirmation } from '@/players/PlayerConfirmation';
-import { PlayerRow } from '@/players/PlayerRow';
-import { SaveNotice } from '@/state/SaveNotice';
+import { PLAYER_ROW_HEIGHT, PlayerRow } from '@/players/PlayerRow';
 import { useDeletePlayer } from '@/players/useDeletePlayer';
+import { announce } from '@/services/announce';
+import { SaveNotice } from '@/state/SaveNotice';
+import { useFailureSentence } from '@/state/useFailureSentence';
 import { useSave } from '@/state/useSave';
 import type { ScreenProps } from '@/types/routes';
+
+const ROW_GAP = 12;
 
 export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
   const roomy = useStage().width >= 540;
   const players = useSave((state) => state.players);
   const deletePlayer = useDeletePlayer();
+  const failureSentence = useFailureSentence();
   const [chosenId, setChosenId] = useState<string>();
 
   const edit = useCallback(
@@ -29,11 +36,11 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
   const cover = chosen && (
     <PlayerConfirmation
       removal="delete"
-      name={chosen.name}
+      player={chosen}
       onCancel={() => setChosenId(undefined)}
       onConfirm={() => {
         setChosenId(undefined);
-        deletePlayer(chosen.id);
+        if (!deletePlayer(chosen)) announce(failureSentence);
       }}
     />
   );
@@ -58,25 +65,43 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
     </View>
   );
 
+  function renderRow(index: number) {
+    const player = players[index];
+    return (
+      <View style={[pageColumn, styles.row]}>
+        {player && <PlayerRow player={player} onEdit={edit} onDelete={setChosenId} />}
+      </View>
+    );
+  }
+
   return (
     <Screen
       testID="screen-players"
       lead={<Back adult />}
-      title={<Title>Players</Title>}
+      title={<Title>{`Players (${players.length})`}</Title>}
       actions={roomy && actions}
       cover={cover}
     >
       {!roomy && actions}
-      <Page>
-        <SaveNotice />
-        {players.map((player) => (
-          <PlayerRow key={player.id} player={player} onEdit={edit} onDelete={setChosenId} />
-        ))}
-      </Page>
+      <View style={styles.body}>
+        {/* Outside the list, so that it is in view at whichever row a change failed. */}
+        <Scroller style={styles.notice} contentContainerStyle={pageColumn}>
+          <SaveNotice />
+        </Scroller>
+        <RowList
+          showsAdded
+          count={players.length}
+          leastRowHeight={PLAYER_ROW_HEIGHT + ROW_GAP}
+          renderRow={renderRow}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  row: { flexGrow: 1, paddingVertical: ROW_GAP / 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

@@ -1,19 +1,12 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Back } from '@/components/Back';
-import { LabelledButton } from '@/components/Buttons';
+import { Link } from '@/components/Link';
 import { Page } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { Title, Words } from '@/components/Typography';
 import { ASSET_CREDITS, SOURCES } from '@/constants/sources';
-import { tones } from '@/constants/theme';
-import { openLink } from '@/services/links';
 
 export function ReferencesScreen() {
-  const [unopened, setUnopened] = useState<string>();
-  const open = async (link: string) => setUnopened((await openLink(link)) ? undefined : link);
-
   return (
     <Screen testID="screen-references" lead={<Back adult />} title={<Title>References</Title>}>
       <Page>
@@ -22,23 +15,7 @@ export function ReferencesScreen() {
           <Panel key={supports}>
             <Words look="label">{supports}</Words>
             <Words>{citation}</Words>
-            {link && (
-              <LabelledButton
-                testID="reference-link"
-                role="link"
-                label={`Open in browser: ${supports}`}
-                text="Open in browser"
-                icon="link"
-                tone={tones.resting}
-                style={styles.link}
-                onPress={() => open(link)}
-              />
-            )}
-            {link && link === unopened && (
-              <Words selectable role="alert" look="warning">
-                No browser could be opened. The address is {link}
-              </Words>
-            )}
+            {link && <Link testID="reference-link" url={link} about={supports} />}
           </Panel>
         ))}
         <Panel>
@@ -51,5 +28,3 @@ export function ReferencesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', maxWidth: '100%' } });

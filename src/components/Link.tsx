@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { tones } from '@/constants/theme';
+import { announce } from '@/services/announce';
+import { openLink } from '@/services/links';
+import { LabelledButton } from './Buttons';
+import { Words } from './Typography';
+
+/** A link opens no screen of ours that would shut out a second tap, and a browser is slow to show. */
+const REST_MS = 1000;
+
+interface Props {
+  testID: string;
+  url: string;
+  /** Tells a screen reader's user this link from the others. */
+  about: string;
+}
+
+/** The one way out of the app. With no browser to open, it shows the address. */
+export function Link({ testID, url, about }: Props) {
+  const [failed, setFailed] = useState(false);
+  const tappedAt = useRef(-Infinity);
+  const failure = `No browser could be opened. The address is ${url}`;
+
+  async function open() {
+    if (performance.now() - tappedAt.current < REST_MS) return;
+    tappedAt.current = performance.now();
+    const opened = await openLink(url);
+    setFailed(!opened);
+    if (!opened) announce(failure);
+  }
+
+  return (
+    <>
+      <LabelledButton
+        testID={testID}
+        role="link"
+        label={`Open in browser: ${about}`}
+        text="Open in browser"
+        icon="link"
+        tone={tones.blue}
+        style={styles.link}
+        onPress={open}
+      />
+      {failed && (
+        <Words selectable look="warning">
+          {failure}
+        </Words>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', maxWidth: '100%' } });

@@ -1,0 +1,122 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
+import { Scroller } from './Scroller';
+import { useStage } from './useStage';
+
+/** Screens' worth of rows drawn past each edge, for a flick, Tab or a screen reader to move on to. */
+const SPARE_SCREENS = 1.5;
+
+/** A row counts as seen when no more than this share of it is out of view. */
+const CUT_OFF_UNNOTICED = 0.1;
+
+interface Props {
+  count: number;
+  /** The usual height of a row. If one needs more, every row gets it. */
+  leastRowHeight: number;
+  renderRow: (index: number) => ReactNode;
+  /** Centres the rows while they all fit. */
+  centred?: boolean;
+  /** Scrolls to a row that is added. */
+  showsAdded?: boolean;
+  /** Drawn after the list. It is given a way to scroll on for as long as there is more below. */
+  renderAfter?: (showMore: (() => void) | undefined) => ReactNode;
+}
+
+/**
+ * A list that draws only the rows in view and those near them. FlatList would be a large part of
+ * the browser's first download, and cannot scroll to a row that it has not measured.
+ */
+export function RowList(props: Props) {
+  const { count, leastRowHeight, renderRow, centred, showsAdded, renderAfter } = props;
+  const stage = useStage();
+  const scroller = useRef<ScrollView>(null);
+  const [offset, setOffset] = useState(0);
+  const [viewHeight, setViewHeight] = useState(stage.height);
+  const [rowHeight, fitRow] = useRowHeight(leastRowHeight, stage.width);
+
+  // The end moves as rows are drawn and measured, so it is followed until the user scrolls up.
+  const followsEnd = useRef(false);
+  const knownCount = useRef(count);
+  useEffect(() => {
+    if (showsAdded && count > knownCount.current) followsEnd.current = true;
+    knownCount.current = count;
+  }, [count, showsAdded]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A browser measures nothing but zeros while another screen is in front.
+    if (nativeEvent.layoutMeasurement.height === 0) return;
+    if (nativeEvent.contentOffset.y < offset) followsEnd.current = false;
+    setOffset(nativeEvent.contentOffset.y);
+  }
+
+  const lastOffset = Math.max(0, count * rowHeight - viewHeight);
+  const top = Math.min(offset, lastOffset);
+  const spare = SPARE_SCREENS * viewHeight;
+  const first = Math.max(0, Math.floor((top - spare) / rowHeight));
+  const end = Math.min(count, Math.ceil((top + viewHeight + spare) / rowHeight));
+
+  const rows = [];
+  for (let index = first; index < end; index++) {
+    rows.push(
+      <View
+        key={index}
+        style={{ minHeight: rowHeight }}
+        onLayout={({ nativeEvent }) => fitRow(nativeEvent.layout.height)}
+      >
+        {renderRow(index)}
+      </View>,
+    );
+  }
+
+  const firstUnseen = Math.floor((top + viewHeight) / rowHeight + CUT_OFF_UNNOTICED);
+  function showMore() {
+    const next = Math.max(firstUnseen, Math.round(top / rowHeight) + 1);
+    scroller.current?.scrollTo({ y: Math.min(next * rowHeight, lastOffset) });
+  }
+
+  return (
+    <>
+      <Scroller
+        ref={scroller}
+        testID="row-list"
+        contentContainerStyle={[
+          centred && styles.centred,
+          { paddingTop: first * rowHeight, paddingBottom: (count - end) * rowHeight },
+        ]}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height || viewHeight)}
+        onContentSizeChange={() => {
+          if (followsEnd.current) scroller.current?.scrollToEnd({ animated: false });
+        }}
+      >
+        {rows}
+      </Scroller>
+      {renderAfter?.(firstUnseen < count ? showMore : undefined)}
+    </>
+  );
+}
+
+/** The height of the tallest row measured at this width, and how to report another. */
+function useRowHeight(least: number, width: number) {
+  const [tallest, setTallest] = useState({ width, height: 0 });
+  const rowHeight = Math.max(least, tallest.width === width ? tallest.height : 0);
+
+  function fitRow(measured: number) {
+    // Snapping to the screen's pixels adds up to 1, which must not count as growth.
+    if (measured <= rowHeight + 1) return;
+    setTallest((before) => ({
+      width,
+      height: Math.max(Math.ceil(measured), before.width === width ? before.height : 0),
+    }));
+  }
+  return [rowHeight, fitRow] as const;
+}
+
+const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,17 @@
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+export type ScrollerProps = ScrollViewProps & { ref?: Ref<ScrollView> };
+
+/** The base of everything that scrolls. */
+export function Scroller(props: ScrollerProps) {
+  return (
+    <ScrollView
+      // Otherwise iOS drags even content that fits, which cancels the tap of a finger that slides.
+      alwaysBounceVertical={false}
+      // Otherwise the first tap on a control would only close the keyboard.
+      keyboardShouldPersistTaps="always"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { newProblem, type GateProblem } from './problem';
+import { afterTry, mustWait, NO_WRONG_TRIES, WAIT_SECONDS } from './wait';
+
+// What each gate leaves for the next, for as long as the app runs.
+let lastProblem: GateProblem | undefined;
+let wrongTries = NO_WRONG_TRIES;
+
+/** One showing of the gate. `secondsLeft` is undefined if it began with no wait. */
+export function useGate() {
+  const [problem] = useState(() => newProblem(Math.random, lastProblem));
+  const [waits] = useState(() => mustWait(wrongTries, Date.now()));
+  const [secondsLeft, setSecondsLeft] = useState(WAIT_SECONDS);
+
+  useEffect(() => {
+    lastProblem = problem;
+  }, [problem]);
+
+  useEffect(() => {
+    if (!waits) return;
+    const ticks = Array.from({ length: WAIT_SECONDS }, (_, left) =>
+      setTimeout(() => setSecondsLeft(left), (WAIT_SECONDS - left) * 1000),
+    );
+    return () => ticks.forEach(clearTimeout);
+  }, [waits]);
+
+  /** Counts the try, and says whether it was right. */
+  function answer(value: number): boolean {
+    const right = value === problem.left * problem.right;
+    wrongTries = afterTry(wrongTries, right, Date.now());
+    return right;
+  }
+
+  return { problem, secondsLeft: waits ? secondsLeft : undefined, answer };
+}

@@ -1,0 +1,168 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+  ScrollView,
+} from 'react-native';
+import { aClass, aSave, passedGames } from '@testing/records';
+import { count, device, find, finger, front, launch, passGate, tap, textOf, wait } from './phone';
+
+const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+async function manage(save = aSave()) {
+  const phone = await launch(save);
+  await tap('open-players');
+  await passGate();
+  return phone;
+}
+
+/** Android's Back. On iOS, an edge swipe, which the native screen reports by how it ended. */
+async function systemBack() {
+  await act(async () => {
+    if (Platform.OS === 'android') return void DeviceEventEmitter.emit('hardwareBackPress');
+    let native = find(/^screen-/);
+    while (native.type !== 'RNSScreen') native = native.parent;
+    const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = native.props;
+    const report = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+    report({ nativeEvent: { dismissCount: 1 } });
+  });
+  await wait(450);
+}
+
+async function holdConfirm() {
+  await act(async () => finger('confirm').down());
+  await wait(1200);
+  await wait(450);
+}
+
+describe("the system's Back", () => {
+  test.each([
+    ['players', ['delete-player']],
+    ['editor', ['edit-player', 'delete-player']],
+    ['editor', ['edit-player', 'tasks-plus', 'reset-scores']],
+    ['editor', ['edit-player', 'tasks-plus', 'back']],
+  ])('closes only the confirmation over the %s screen after %j', async (name, taps) => {
+    const save = aSave({ results: passedGames(2) });
+    const { saved } = await manage(save);
+    for (const id of taps) await tap(id);
+    await act(async () => finger('confirm').down());
+    await systemBack();
+    await wait(2000);
+    expect([front(), count('confirm')]).toEqual([name, 0]);
+    expect(saved()).toMatchObject(save);
+  });
+
+  test('asks before it drops an edit, and not otherwise', async () => {
+    const { saved } = await manage();
+    await tap('edit-player');
+    await systemBack();
+    expect(front()).toBe('players');
+
+    await tap('edit-player');
+    fireEvent.changeText(find('name-input'), 'Milan');
+    await systemBack();
+    await tap('cancel');
+    expect(find('name-input').props.value).toBe('Milan');
+    await systemBack();
+    await tap('confirm');
+    expect([front(), saved().players[0].name]).toEqual(['players', 'Mila']);
+  });
+});
+
+test('a player with unsaved edits is deleted with no second question', async () => {
+  const { saved } = await manage(aClass(2));
+  for (const id of ['edit-player', 'tasks-plus', 'delete-player']) await tap(id);
+  await holdConfirm();
+  expect([front(), count('confirm'), saved().players.length]).toEqual(['players', 0, 1]);
+  expect(spoken().at(-1)).toBe('Child 2 is deleted.');
+});
+
+test('a screen reader hears each value, each refusal and each success', async () => {
+  await manage();
+  for (const id of ['edit-player', 'repeats-plus', 'reset-scores']) await tap(id);
+  await holdConfirm();
+  fireEvent.changeText(find('name-input'), '\u034f');
+  for (const id of ['save-player', 'save-player']) await tap(id);
+  fireEvent.changeText(find('name-input'), 'लक्ष्मीप्रिया श्रीवास्तव');
+  await tap('save-player');
+  expect(spoken()).toEqual([
+    expect.stringMatching(/^Repeats: 3\./),
+    expect.stringMatching(/^Reset the scores of Mila\?/),
+    'The scores are reset.',
+    'Type a name.',
+    'Type a name.',
+    'लक्ष्मीप्रिया श्रीवास्तव is saved.',
+  ]);
+});
+
+test('a link opens through expo-web-browser, once for a double tap', async () => {
+  await manage();
+  await tap('open-references');
+  await tap('reference-link', 300);
+  await tap('reference-link', 1000);
+  expect(device.openBrowser.mock.calls).toEqual([
+    [expect.stringMatching(/^https:\/\/ies\.ed\.gov/)],
+  ]);
+
+  device.openBrowser.mockRejectedValueOnce(new Error('No browser'));
+  await tap('reference-link');
+  expect(spoken()).toEqual([expect.stringMatching(/^No browser could be opened/)]);
+});
+
+test('nothing bounces while its content fits', async () => {
+  await manage();
+  for (const id of ['edit-player', 'delete-player']) await tap(id);
+  const bounces = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .map((view) => view.props.alwaysBounceVertical);
+  expect(new Set(bounces)).toEqual(new Set([false]));
+});
+
+test("the first-run arrow's native loop starts from the top again after the gate", async () => {
+  const { setAnimatedNodeValue, startAnimatingNode } = NativeModules.NativeAnimatedModule;
+  await launch();
+  await tap('add-player');
+  jest.clearAllMocks();
+  await tap('back');
+
+  const [[, node, { iterations }]] = startAnimatingNode.mock.calls;
+  expect([iterations, setAnimatedNodeValue.mock.calls]).toEqual([-1, [[node, 0]]]);
+  expect(setAnimatedNodeValue.mock.invocationCallOrder[0]).toBeLessThan(
+    startAnimatingNode.mock.invocationCallOrder[0],
+  );
+});
+
+test('a list of 200 draws the rows near its scroll position', async () => {
+  await manage(aClass(200));
+  expect(count('player-row')).toBeLessThan(40);
+  fireEvent.scroll(find('row-list'), {
+    nativeEvent: { contentOffset: { y: 1e6 }, layoutMeasurement: { height: 600 } },
+  });
+  expect(textOf(find('player-row'))).toContain('Child 200');
+  expect(count('player-row')).toBeLessThan(40);
+});
+
+test('the gate makes a guesser wait 10 seconds, until a right answer', async () => {
+  async function guessWrong() {
+    const [a, b] = textOf(find('gate-problem')).match(/\d/g);
+    await tap(screen.getAllByTestId('gate-choice').find((key) => textOf(key) !== `${a * b}`));
+  }
+  await launch(aSave());
+  for (const wrongSoFar of [0, 1, 2]) {
+    await tap('open-players');
+    expect(count('gate-wait')).toBe(wrongSoFar === 2 ? 1 : 0);
+    await guessWrong();
+  }
+  await wait(8500);
+  await passGate();
+  expect([front(), textOf(find('gate-wait'))]).toEqual(['gate', '1']);
+  await wait(200);
+  await passGate();
+  expect(front()).toBe('players');
+  expect(spoken()).toEqual(['Wait 10 seconds.', 'You can answer now.']);
+
+  for (const id of ['back', 'open-players']) await tap(id);
+  expect(count('gate-wait')).toBe(0);
+});
