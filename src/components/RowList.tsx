@@ -103,20 +103,19 @@ export function RowList(props: Props) {
   );
 }
 
-/** The height of the tallest row measured at this width, and how to report another. */
+/** The height of the tallest row measured since the layout changed, and how to report another. */
 function useRowHeight(least: number, width: number) {
-  const [tallest, setTallest] = useState({ width, height: 0 });
-  const rowHeight = Math.max(least, tallest.width === width ? tallest.height : 0);
-
-  function fitRow(measured: number) {
-    // Snapping to the screen's pixels adds up to 1, which must not count as growth.
-    if (measured <= rowHeight + 1) return;
-    setTallest((before) => ({
-      width,
-      height: Math.max(Math.ceil(measured), before.width === width ? before.height : 0),
-    }));
+  const [measured, setMeasured] = useState({ least, width, tallest: least });
+  if (measured.least !== least || measured.width !== width) {
+    setMeasured({ least, width, tallest: least });
   }
-  return [rowHeight, fitRow] as const;
+
+  function fitRow(height: number) {
+    // Snapping to the screen's pixels adds up to 1, which must not count as growth.
+    if (height <= measured.tallest + 1) return;
+    setMeasured((before) => ({ ...before, tallest: Math.max(before.tallest, Math.ceil(height)) }));
+  }
+  return [measured.tallest, fitRow] as const;
 }
 
 const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });
