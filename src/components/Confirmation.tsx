@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     gap: 12,
     marginTop: space.sm,
   },
-  cancel: { flexGrow: 1 },
+  // Never the narrower button: where it would be, it takes a line of its own.
+  cancel: { flexGrow: 1, minWidth: 176 },
   gauge: { ...StyleSheet.absoluteFillObject, backgroundColor: tones.coral.tint },
 });
