@@ -25,34 +25,55 @@ export function buildGame(
     (task) =>
       results.reduce((sum, { level, seen }) => sum + (level === index ? (seen[task] ?? 0) : 0), 0);
 
+  // Sorting keeps the order of ties, so shuffling first breaks the last of them at random.
+  const tasks = inRandomOrder(pool, random);
+
   const mistakeSlots = Math.round(tasksPerGame * levelAt(level).mistakeShare);
-  const missed = pool.filter((task) => wrongCounts.has(task));
-  const fromMistakes = rank(missed, [mostMissed, leastSeenIn(level)], random).slice(
-    0,
-    mistakeSlots,
-  );
+  const missed = tasks.filter((task) => wrongCounts.has(task));
+  const fromMistakes = rank(missed, [mostMissed, leastSeenIn(level)]).slice(0, mistakeSlots);
 
-  // A missed task can fill another slot too, once the rest have had their turn. Otherwise the
-  // few most missed would hold the mistake slots, and the others would never come back.
-  const preferences = [
-    leastSeenIn(level),
-    ...(level === 8 ? [leastSeenIn(7)] : []),
-    ...(level >= 7 ? [neverMissed] : []),
-  ];
-  const rest = pool.filter((task) => !fromMistakes.includes(task));
-  const fromPool = rank(rest, preferences, random).slice(0, tasksPerGame - fromMistakes.length);
+  // A missed task can fill another slot too. Otherwise the few most missed would hold the mistake
+  // slots, and the others would never come back.
+  const rest = tasks.filter((task) => !fromMistakes.includes(task));
+  const preferences = [leastSeenIn(level)];
+  if (level === 8) preferences.push(leastSeenIn(7));
+  if (level >= 7) {
+    const firstRunWithMistakes = level === 7 && !results.some((result) => result.level === 7);
+    preferences.push(
+      firstRunWithMistakes ? neverMissed : dealtEvenly(rest, [...preferences, neverMissed]),
+    );
+  }
+  const fromPool = rank(rest, preferences).slice(0, tasksPerGame - fromMistakes.length);
 
-  // With no preference left, ranking shuffles, so the mistakes do not always come first.
-  return rank([...fromMistakes, ...fromPool], [], random);
+  return inRandomOrder([...fromMistakes, ...fromPool], random);
 }
 
-/** Sorts by the first preference, breaks ties by the next, and breaks the last ties at random. */
-function rank(tasks: readonly TaskKey[], preferences: Preference[], random: Random): TaskKey[] {
-  return tasks
+const inRandomOrder = (tasks: readonly TaskKey[], random: Random): TaskKey[] =>
+  tasks
     .map((task) => ({ task, lot: random() }))
-    .sort((a, b) => {
-      const gaps = preferences.map((preference) => preference(a.task) - preference(b.task));
-      return gaps.find((gap) => gap !== 0) ?? a.lot - b.lot;
-    })
+    .sort((a, b) => a.lot - b.lot)
     .map(({ task }) => task);
+
+/** Sorts by the first preference, and breaks ties by the next. */
+const rank = (tasks: readonly TaskKey[], preferences: Preference[]): TaskKey[] =>
+  [...tasks].sort((a, b) => {
+    const gaps = preferences.map((preference) => preference(a) - preference(b));
+    return gaps.find((gap) => gap !== 0) ?? 0;
+  });
+
+/**
+ * Tasks that are alike in every trait form a pile, and each pile is spread evenly from 0 to 1. So
+ * any stretch of the ranking takes from the piles in proportion to their sizes.
+ */
+function dealtEvenly(tasks: readonly TaskKey[], traits: Preference[]): Preference {
+  const piles = new Map<string, TaskKey[]>();
+  for (const task of tasks) {
+    const name = traits.map((trait) => trait(task)).join();
+    piles.set(name, [...(piles.get(name) ?? []), task]);
+  }
+  const places = new Map<TaskKey, number>();
+  for (const pile of piles.values()) {
+    pile.forEach((task, index) => places.set(task, (index + 0.5) / pile.length));
+  }
+  return (task) => places.get(task) ?? 0;
 }

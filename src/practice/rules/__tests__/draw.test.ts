@@ -38,14 +38,58 @@ test('levels 1 to 6 pay no heed to the mistake list', () => {
   expect(new Set(games.map((tasks) => tasks.includes('9-1')))).toEqual(new Set([true, false]));
 });
 
-test.each([
-  [7, [1, 1, 2, 2, 2, 2, 3, 3]],
-  [8, [2, 2, 3, 3, 4, 4, 5, 5]],
-])('a fresh level %i fills %j slots from the mistake list, for 3 to 10 tasks', (level, slots) => {
+test('a fresh level 7 holds exactly its share of missed tasks, for 3 to 10 tasks', () => {
   const list = ALL_TASKS.slice(20, 30);
-  slots.forEach((expected, index) => {
-    for (const tasks of draws(level, index + 3, { mistakes: missed(list) })) {
-      expect(among(tasks, list)).toHaveLength(expected);
+  [1, 1, 2, 2, 2, 2, 3, 3].forEach((slots, index) => {
+    for (const tasks of draws(7, index + 3, { mistakes: missed(list) })) {
+      expect(among(tasks, list)).toHaveLength(slots);
+    }
+  });
+});
+
+test('level 8 fills half of its slots from the mistake list, for 3 to 10 tasks', () => {
+  const list = ALL_TASKS.slice(20, 30);
+  // Having been seen, they win no other slot.
+  const records = { mistakes: missed(list), results: [seenIn(8, list)] };
+  [2, 2, 3, 3, 4, 4, 5, 5].forEach((slots, index) => {
+    for (const tasks of draws(8, index + 3, records)) expect(among(tasks, list)).toHaveLength(slots);
+  });
+});
+
+describe('over levels 7 and 8, with 10 missed tasks', () => {
+  /** The 18 games of a child who passes each at the first try. */
+  function career(tasksPerGame, wrongCountAt, seed) {
+    const random = seededRandom(seed);
+    const list = buildGame(ALL_TASKS, { level: 7, tasksPerGame: 10 }, [], [], random);
+    const mistakes = list.flatMap((task, index) => missed([task], wrongCountAt(index)));
+    const results = [];
+    for (const level of [7, 8]) {
+      for (const game of upTo(9)) {
+        const tasks = buildGame(ALL_TASKS, { level, tasksPerGame }, results, mistakes, random);
+        results.push(seenIn(level, tasks, game));
+      }
+    }
+    return { list, games: results.map(({ seen }) => among(Object.keys(seen), list)) };
+  }
+  const COUNTS = [
+    ['from 10 down to 1', (index) => 10 - index],
+    ['once each', () => 1],
+    ['a few of them often', (index) => (index < 4 ? 5 : 1)],
+  ];
+
+  test.each(COUNTS)('missed %s, they never pile up in one game of 10', (_, wrongCountAt) => {
+    for (const seed of upTo(100)) {
+      const held = career(10, wrongCountAt, seed).games.map((tasks) => tasks.length);
+      expect(held[0]).toBe(3);
+      expect(Math.max(...held.slice(0, 9))).toBeLessThanOrEqual(5);
+      expect(Math.max(...held.slice(9))).toBeLessThanOrEqual(6);
+    }
+  });
+
+  test.each([5, 6, 7, 8, 9, 10])('every one comes back at %i tasks a game', (tasksPerGame) => {
+    for (const seed of upTo(10)) {
+      const { list, games } = career(tasksPerGame, COUNTS[0][1], seed);
+      expect(new Set(games.flat())).toEqual(new Set(list));
     }
   });
 });
