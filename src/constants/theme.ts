@@ -12,7 +12,10 @@ export const palette = {
   wrong: '#BE3226',
   sky: '#E0F2FB',
   grass: '#BFE5B0',
-  footprint: '#8FBE86',
+  /** "− b", and the places that those animals leave. */
+  takenAway: '#1B6CA8',
+  /** What is still owed on a task that comes back. */
+  owed: '#FAD3A5',
   /** The canvas, half transparent, over keys that are ignoring taps. */
   veil: 'rgba(251, 243, 230, 0.55)',
   scrim: 'rgba(59, 48, 38, 0.45)',
@@ -31,6 +34,7 @@ export const tones = {
   purple: { face: '#A48BF2', edge: '#8A6FE6', tint: '#EEE8FD' },
   blue: { face: '#5CB8E4', edge: '#3A9FD1', tint: '#E0F2FB' },
   pink: { face: '#F58FB8', edge: '#E66FA0', tint: '#FCE5EF' },
+  gold: { face: '#FCE9B2', edge: palette.goldEdge, tint: '#FEF6DF' },
   plain: { face: palette.card, edge: '#DFD2BD', tint: palette.canvas },
   resting: { face: '#F1E8D9', edge: '#E6DBC8', tint: '#F8F1E6' },
 } as const satisfies Record<string, Tone>;
@@ -41,7 +45,7 @@ export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
 export const radius = { frame: 16, button: 20, card: 22, tile: 26, round: 999 } as const;
 
-export const target = { least: 48, snug: 56, roomy: 64 } as const;
+export const target = { zoomed: 40, least: 48, snug: 56, roomy: 64 } as const;
 
 /** How far a control sinks when it is pressed. */
 export const EDGE_DEPTH = 5;

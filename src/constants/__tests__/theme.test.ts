@@ -9,17 +9,22 @@ function luminance(colour) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b;
 }
 
-const { canvas, card, grass } = palette;
+const contrast = (dark, light) => (luminance(light) + 0.05) / (luminance(dark) + 0.05);
+
+const { canvas, card, grass, owed, sky } = palette;
 
 test.each([
-  ['ink', [canvas, grass, ...Object.values(tones).flatMap(({ face, tint }) => [face, tint])]],
+  ['ink', [canvas, grass, owed, ...Object.values(tones).flatMap(({ face, tint }) => [face, tint])]],
   ['softInk', [canvas, card, tones.resting.face]],
   ['unknown', [card]],
+  ['takenAway', [card, tones.green.tint]],
   ['right', [card, tones.green.tint]],
   ['wrong', [canvas, card]],
 ])('%s text has 4.5:1 contrast on each ground that it is set on', (text, grounds) => {
-  const ratios = grounds.map(
-    (ground) => (luminance(ground) + 0.05) / (luminance(palette[text]) + 0.05),
-  );
+  const ratios = grounds.map((ground) => contrast(palette[text], ground));
   expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+});
+
+test.each([sky, grass])('an empty place has 3:1 contrast on %s', (ground) => {
+  expect(contrast(palette.takenAway, ground)).toBeGreaterThanOrEqual(3);
 });
