@@ -35,6 +35,17 @@ module.exports = defineConfig([
         { object: 'AbortSignal', property: 'timeout', message: 'React Native lacks it.' },
         { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "Property[key.name='display'] Literal[value='none']",
+          message: 'iOS recycles the views under it, and their gestures stop working. Unmount it.',
+        },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'A phone may say nothing. Use useAnnouncement.',
+        },
+      ],
     },
   },
   {

@@ -1,19 +1,34 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { css, type CSSAnimationSettings } from 'react-native-reanimated';
 import { useReducedMotion } from '@/services/reducedMotion';
 
-/** Keyframes with their timing. They run off the JavaScript thread on every platform. */
-export type Effect = CSSAnimationProperties;
+/**
+ * Keyframes with their timing. They run off the JavaScript thread on every platform. `from` and
+ * `to` must each give every property, since platforms differ in what a missing one becomes.
+ */
+export interface Effect extends Omit<CSSAnimationSettings, 'animationDirection'> {
+  animationName: ReturnType<typeof css.keyframes>;
+}
 
 export const fadeIn: Effect = {
   animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
   animationDuration: 250,
 };
 
+export const pop: Effect = {
+  animationName: css.keyframes({
+    from: { opacity: 0, transform: [{ scale: 0.2 }] },
+    '60%': { opacity: 1, transform: [{ scale: 1.15 }] },
+    to: { opacity: 1, transform: [{ scale: 1 }] },
+  }),
+  animationDuration: 360,
+  animationTimingFunction: 'ease-out',
+};
+
 interface Props {
   effect: Effect;
-  /** What plays instead with reduced motion. With none, nothing does. */
+  /** What plays instead with reduced motion. */
   reduced?: Effect;
   delay?: number;
   testID?: string;
@@ -22,11 +37,13 @@ interface Props {
 }
 
 /** Plays an effect when it mounts, and holds its last frame. */
-export function Motion({ effect, reduced, delay = 0, style, ...view }: Props) {
+export function Motion({ effect, reduced = fadeIn, delay = 0, style, ...view }: Props) {
   const chosen = useReducedMotion() ? reduced : effect;
+  // A phone starts the animation only after it has drawn the view, so the view starts out so too.
+  const firstFrame = chosen.animationName.cssRules.from as ViewStyle;
   return (
     <Animated.View
-      style={[style, chosen && { ...chosen, animationDelay: delay, animationFillMode: 'both' }]}
+      style={[style, firstFrame, { ...chosen, animationDelay: delay, animationFillMode: 'both' }]}
       {...view}
     />
   );

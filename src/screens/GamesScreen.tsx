@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Board } from '@/components/Board';
 import { Picture } from '@/components/Picture';
 import { Numeral } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
-import { animalTones } from '@/constants/art';
 import { space } from '@/constants/theme';
 import { ChildScreen } from '@/players/ChildScreen';
 import { levelAnimal } from '@/practice/components/animals';
@@ -18,6 +18,7 @@ export const GamesScreen = withPlayer<'Games'>(function Games({ navigation, rout
   const { playerId, level } = route.params;
   const results = useResults(playerId);
   const next = gameToPlay(results);
+  const [refusals, setRefusals] = useState(0);
 
   return (
     <ChildScreen
@@ -44,8 +45,9 @@ export const GamesScreen = withPlayer<'Games'>(function Games({ navigation, rout
               next?.level === level && next.game === game,
             )}
             offersNoHelp={offersNoHelp(results, { level, game })}
-            tone={animalTones[levelAnimal(level)]}
             size={cell}
+            refusals={refusals}
+            onRefused={() => setRefusals(refusals + 1)}
             onPlay={(helpMode) => navigation.navigate('Play', { playerId, level, game, helpMode })}
           />
         )}

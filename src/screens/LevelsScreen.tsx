@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Board } from '@/components/Board';
 import { RoundButton } from '@/components/Buttons';
 import { Picture } from '@/components/Picture';
@@ -14,6 +15,7 @@ export const LevelsScreen = withPlayer<'Levels'>(function Levels({ navigation, p
   const playerId = player.id;
   const results = useResults(playerId);
   const next = gameToPlay(results);
+  const [refusals, setRefusals] = useState(0);
 
   return (
     <ChildScreen
@@ -37,6 +39,8 @@ export const LevelsScreen = withPlayer<'Levels'>(function Levels({ navigation, p
             standing={standingOf(isLevelOpen(results, level), next?.level === level)}
             trophy={hasTrophy(results, level)}
             size={cell}
+            refusals={refusals}
+            onRefused={() => setRefusals(refusals + 1)}
             onPress={() => navigation.navigate('Games', { playerId, level })}
           />
         )}

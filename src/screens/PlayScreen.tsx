@@ -1,44 +1,50 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Buttons';
-import { Meter } from '@/components/Meter';
 import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useStage } from '@/components/useStage';
-import { tones } from '@/constants/theme';
-import { animalAt } from '@/practice/components/animals';
+import { taskAnimal } from '@/practice/components/animals';
 import { CountingRow } from '@/practice/components/CountingRow';
 import { Pad } from '@/practice/components/Pad';
 import { PauseCover } from '@/practice/components/PauseCover';
-import { usePlayLayout } from '@/practice/hooks/usePlayLayout';
+import { QueueBar } from '@/practice/components/QueueBar';
+import { spokenQuestion } from '@/practice/components/spoken';
 import { TaskCard } from '@/practice/components/TaskCard';
-import { showingIn } from '@/practice/hooks/play';
+import { usePlayLayout } from '@/practice/hooks/usePlayLayout';
 import { useRun } from '@/practice/hooks/useRun';
-import { hasTrophy, isFinished, scoreOf, shareDone } from '@/practice/rules';
+import { feedbackIn, isFinished, starsIn } from '@/practice/rules';
 import { useResults } from '@/state/useSave';
 import { withPlayer } from './withPlayer';
 
 export const PlayScreen = withPlayer<'Play'>(function Play({ navigation, route, player }) {
   const setup = route.params;
-  const { playerId, level, game, helpMode } = setup;
-  const { width, gap, control } = useStage();
+  const { playerId, level, helpMode } = setup;
+  const { control } = useStage();
   const layout = usePlayLayout(helpMode);
-  const { run, phase, turn, choose, pause, resume } = useRun(setup, player);
+  const { run, question, phase, touches, saved, pad, pause, resume } = useRun(setup, player);
   const results = useResults(playerId);
-  const [hadTrophy] = useState(() => hasTrophy(results, level));
+  const [starsBefore] = useState(() => starsIn(results, setup));
 
-  // The system's Back and swipe open the pause. The app's own ways out go through.
+  // The system's Back opens the pause. The app's own ways out go through.
   usePreventRemove(true, ({ data: { action } }) =>
     action.type === 'GO_BACK' || action.type === 'POP' ? pause() : navigation.dispatch(action),
   );
 
   const finished = phase.kind === 'finished';
   useEffect(() => {
-    if (finished) navigation.replace('Result', { ...setup, score: scoreOf(run), hadTrophy });
-  }, [finished, navigation, setup, run, hadTrophy]);
+    if (!finished) return;
+    const { firstTryCorrect, firstTryTotal } = run;
+    navigation.replace('Result', { ...setup, firstTryCorrect, firstTryTotal, starsBefore, saved });
+  }, [finished, navigation, setup, run, starsBefore, saved]);
 
   const paused = phase.kind === 'paused';
-  const showing = showingIn(phase);
+  const feedback = feedbackIn(phase);
+  useAnnouncement(paused ? 'Paused' : spokenQuestion(question, feedback));
+
+  // The bar moves a frame after the feedback that goes with it, so as not to hold that up.
+  const runOnBar = useDeferredValue(run);
 
   return (
     <Screen
@@ -53,47 +59,44 @@ export const PlayScreen = withPlayer<'Play'>(function Play({ navigation, route, 
           onPress={pause}
         />
       }
-      title={
-        // It leaves room on its right for the error icon.
-        <View style={styles.progress}>
-          <Meter
-            testID="progress"
-            label="Tasks done"
-            percent={Math.round(100 * shareDone(run))}
-            width={width - 2 * (control + gap)}
-            height={20}
-            color={tones.green.face}
-          />
-        </View>
-      }
+      title={<QueueBar run={runOnBar} task={question.task} />}
       cover={
         paused && (
           <PauseCover
+            player={player}
+            helpMode={helpMode}
             onResume={resume}
             onQuit={() => navigation.popTo('Games', { playerId, level })}
           />
         )
       }
     >
-      <View
-        aria-live="polite"
-        style={[styles.bands, { width: layout.width, gap }, paused && styles.hidden]}
-      >
-        {/* A new key plays the entrance and the walk again, for each turn and after a pause. */}
-        <View key={`${turn}/${paused}`} style={{ gap }}>
-          <TaskCard showing={showing} layout={layout} />
+      {/* Mounted afresh after a pause, which plays the walk again. */}
+      {!paused && (
+        <View style={[styles.bands, { width: layout.width, gap: layout.gap }]}>
+          <TaskCard question={question} feedback={feedback} helpMode={helpMode} layout={layout} />
           {helpMode && (
-            <CountingRow task={showing.task} animal={animalAt(game + turn)} layout={layout} />
+            <CountingRow
+              question={question}
+              feedback={feedback}
+              animal={taskAnimal(run, question.task.key)}
+              layout={layout}
+            />
           )}
+          <Pad
+            task={question.task}
+            open={phase.kind === 'asking'}
+            held={touches.held}
+            feedback={feedback}
+            layout={layout}
+            events={pad}
+          />
         </View>
-        <Pad showing={showing} layout={layout} onChoose={choose} />
-      </View>
+      )}
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
   bands: { flex: 1, alignSelf: 'center', justifyContent: 'center' },
-  progress: { flex: 1 },
-  hidden: { display: 'none' },
 });

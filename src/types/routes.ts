@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { RunSetup } from './run';
+import type { FinishedRun, RunSetup } from './run';
 
 export type Routes = {
   Picker: undefined;
@@ -10,7 +10,7 @@ export type Routes = {
   Levels: { playerId: string };
   Games: { playerId: string; level: number };
   Play: RunSetup;
-  Result: RunSetup & { score: number; hadTrophy: boolean };
+  Result: FinishedRun & { saved: boolean };
   Trophies: { playerId: string };
   /** In a browser only: the screen that was asked for before its code had arrived. */
   Waiting: { name: string; params?: object };

@@ -1,5 +1,6 @@
 import { use, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import type { PressEvents, SurfaceProps } from './surface';
+import { rememberTap } from './lastTap';
+import type { PressEvents, Spot, SurfaceProps } from './surface';
 import { TapZoneContext } from './TapZone';
 import { TouchSurface } from './TouchSurface';
 
@@ -10,49 +11,62 @@ export interface TappableProps extends Pick<
   role?: SurfaceProps['role'];
   disabled?: boolean;
   onPress?: () => void;
+  /** What a tap does while the control is disabled, if anything. */
+  onRefused?: () => void;
   /** What a screen reader's activation does, if not the same as a tap. */
   onActivate?: () => void;
   children: (state: { pressed: boolean }) => ReactNode;
 }
 
 /**
- * The base of every control. A tap counts on release, and only if the control was taking taps for
- * the whole of the press.
+ * The base of every control but the pad's keys. A tap counts on release, and only if the control
+ * was taking taps for the whole of the press.
  */
 export function Tappable({
   role = 'button',
   disabled = false,
   onPress,
   onActivate = onPress,
+  onRefused,
   children,
   ...surface
 }: TappableProps) {
   const { open, isCurrent } = use(TapZoneContext);
-  const ignoring = disabled || !open;
-  const [pressed, setPressed] = useState(false);
-  if (pressed && ignoring) setPressed(false);
+  const deaf = !open || (disabled && !onRefused);
+  const [held, setHeld] = useState(false);
+  if (held && deaf) setHeld(false);
+  const pressed = held && !disabled;
 
-  // A press can begin and end between two renders, so the events cannot rely on `pressed`.
-  const held = useRef(false);
-  const latest = useRef({ ignoring, isCurrent, onPress, onActivate });
+  const now = {
+    listening: () => !deaf && isCurrent(),
+    tap: disabled ? onRefused : onPress,
+    activate: disabled ? onRefused : onActivate,
+  };
+  const latest = useRef(now);
+  // A press can begin and end between two renders, so the events cannot rely on `held`.
+  const holding = useRef(false);
   useLayoutEffect(() => {
-    latest.current = { ignoring, isCurrent, onPress, onActivate };
-    if (ignoring) held.current = false;
+    latest.current = now;
+    if (deaf) holding.current = false;
   });
 
   const events = useMemo((): PressEvents => {
-    const listening = () => !latest.current.ignoring && latest.current.isCurrent();
-    const hold = (value: boolean) => setPressed((held.current = value));
+    const hold = (value: boolean) => setHeld((holding.current = value));
+    let spot: Spot | undefined;
     return {
-      down: () => hold(listening()),
+      down(at) {
+        spot = at;
+        hold(latest.current.listening());
+      },
       cancel: () => hold(false),
       up() {
-        const counts = held.current && listening();
+        const counts = holding.current && latest.current.listening();
         hold(false);
-        if (counts) latest.current.onPress?.();
+        rememberTap(spot);
+        if (counts) latest.current.tap?.();
       },
       activate() {
-        if (listening()) latest.current.onActivate?.();
+        if (latest.current.listening()) latest.current.activate?.();
       },
     };
   }, []);
@@ -61,7 +75,13 @@ export function Tappable({
   const body = useMemo(() => children({ pressed }), [children, pressed]);
 
   return (
-    <TouchSurface events={events} role={role} disabled={ignoring} focusable={open} {...surface}>
+    <TouchSurface
+      events={events}
+      role={role}
+      disabled={disabled || !open}
+      focusable={open}
+      {...surface}
+    >
       {body}
     </TouchSurface>
   );

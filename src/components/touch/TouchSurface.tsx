@@ -5,7 +5,7 @@ import type { SurfaceProps } from './surface';
 
 export { GestureHandlerRootView as TouchRoot } from 'react-native-gesture-handler';
 
-/** The default of half a second would drop the tap of a child who lingers on a key. */
+/** The default of half a second would drop the tap of a child who lingers, and a held Delete. */
 const LONGEST_TAP_MS = 60_000;
 
 /**
@@ -18,7 +18,7 @@ export function TouchSurface({ events, label, checked, disabled, ...view }: Surf
       Gesture.Tap()
         .runOnJS(true)
         .maxDuration(LONGEST_TAP_MS)
-        .onBegin(events.down)
+        .onBegin(({ absoluteX: x, absoluteY: y }) => events.down({ x, y }))
         .onFinalize((_, tapped) => (tapped ? events.up() : events.cancel())),
     [events],
   );

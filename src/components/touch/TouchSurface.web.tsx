@@ -1,9 +1,25 @@
 import { memo, useLayoutEffect, useRef } from 'react';
-import type { ComponentType, HTMLAttributes, KeyboardEvent, Ref } from 'react';
+import type { ComponentType, HTMLAttributes, KeyboardEvent, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { SurfaceProps } from './surface';
 
-export { Fragment as TouchRoot } from 'react';
+/** The left, middle and right buttons. A child new to a mouse presses any of them. */
+const MOUSE_BUTTONS = [0, 1, 2];
+
+/** Keeps the browser's menu shut, except over a field or selected text, where an adult needs it. */
+export function TouchRoot({ children }: { children: ReactNode }) {
+  return (
+    <DomView
+      style={styles.root}
+      onContextMenu={(event) => {
+        const forText = event.target instanceof HTMLInputElement || getSelection()?.toString();
+        if (!forText) event.preventDefault();
+      }}
+    >
+      {children}
+    </DomView>
+  );
+}
 
 export function TouchSurface({ disabled, focusable, ...listener }: SurfaceProps) {
   const element = useRef<HTMLElement>(null);
@@ -42,13 +58,13 @@ const Listener = memo(function Listener({ events, label, checked, style, ...view
       aria-label={label}
       aria-checked={checked}
       style={[styles.surface, style]}
-      onPointerDown={({ button, target, pointerId }) => {
-        if (button !== 0) return;
+      onPointerDown={({ button, target, pointerId, clientX: x, clientY: y }) => {
+        if (!MOUSE_BUTTONS.includes(button)) return;
         // A captured finger would not report that it has left the control.
         if (target instanceof Element && target.hasPointerCapture(pointerId)) {
           target.releasePointerCapture(pointerId);
         }
-        events.down();
+        events.down({ x, y });
       }}
       onPointerUp={events.up}
       onPointerLeave={events.cancel}
@@ -60,10 +76,9 @@ const Listener = memo(function Listener({ events, label, checked, style, ...view
       onBlur={events.cancel}
       // A click that counts no presses came from assistive software, not from a pointer.
       onClick={({ detail }) => detail === 0 && events.activate()}
-      onContextMenu={(event) => event.preventDefault()}
       {...view}
     />
   );
 });
 
-const styles = StyleSheet.create({ surface: { cursor: 'pointer' } });
+const styles = StyleSheet.create({ root: { flex: 1 }, surface: { cursor: 'pointer' } });

@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+/** A point in the window. */
+export interface Spot {
+  x: number;
+  y: number;
+}
+
 /** What a platform reports about one control. These functions must keep their identity. */
 export interface PressEvents {
-  down(): void;
+  /** A keyboard's press has no spot. */
+  down(spot?: Spot): void;
   /** Let go without leaving the control. */
   up(): void;
   cancel(): void;

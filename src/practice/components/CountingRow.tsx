@@ -1,76 +1,105 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fadeIn, Motion } from '@/components/Motion';
 import { Picture } from '@/components/Picture';
 import { palette, radius } from '@/constants/theme';
 import type { Avatar } from '@/types/records';
-import { difference, span, type Task } from '../rules';
 import type { PlayLayout } from '../hooks/usePlayLayout';
+import { departureMs, difference, span, type Feedback, type Question, type Task } from '../rules';
+import { Count } from './Count';
+import { EmptyPlace } from './EmptyPlace';
+import { arrangeHerd, type Herd } from './herd';
 import { Walker } from './Walker';
 
-/** Time to see them all before any leave. */
-const BEAT_MS = 600;
-
-/** The last to leave sets off at most this long after the first. */
-const SPREAD_MS = 400;
+/** A place shows once its animal has stepped out of it. */
+const STEP_OUT_MS = 300;
 
 interface Props {
-  task: Task;
+  question: Question;
+  feedback: Feedback | null;
   animal: Avatar;
   layout: PlayLayout;
 }
 
-/** `a` animals in fixed places, of which the last `b` walk off. */
-export const CountingRow = memo(function CountingRow({ task, animal, layout }: Props) {
-  const { minuend, subtrahend } = task;
-  const { width, meadowHeight: height } = layout;
-  const { size, rows, placeOf } = arrange(minuend, layout);
-  const staying = difference(task);
-  const leaving = span(staying, minuend - 1);
-  // All walk equally far, so that none overtakes another.
-  const distance = width - Math.min(...leaving.map((index) => placeOf(index).left));
-  const stagger = Math.min(160, SPREAD_MS / subtrahend);
+/** `a` animals in fixed places, of which the last `b` walk off. An answer ends the walk. */
+export const CountingRow = memo(function CountingRow({
+  question,
+  feedback,
+  animal,
+  layout,
+}: Props) {
+  const { task, turn } = question;
+  const herd = useMemo(() => arrangeHerd(task.minuend, layout), [task, layout]);
+  // The count has a lead-in, so it need not hold up the frame that shows the miss.
+  const missed = feedback?.kind === 'wrong';
+  const counting = useDeferredValue(missed) && missed;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${minuend} animals, and ${subtrahend} walking away`}
-      style={[styles.meadow, { height }]}
+      aria-label={`${task.minuend} animals, and ${task.subtrahend} walking away`}
+      style={[styles.meadow, { height: layout.meadowHeight }]}
     >
-      <View style={[styles.grass, { top: placeOf(0).top + size * (rows === 1 ? 0.62 : 0.5) }]} />
-      {span(0, staying - 1).map((index) => (
-        <View key={index} testID="animal-staying" style={[styles.place, placeOf(index)]}>
-          <Picture name={animal} size={size} />
-        </View>
-      ))}
-      {leaving.map((index) => (
-        <View key={index} style={[styles.place, placeOf(index)]}>
-          <Walker
-            animal={animal}
-            size={size}
-            distance={distance}
-            delay={BEAT_MS + (minuend - 1 - index) * stagger}
-          />
-        </View>
-      ))}
+      <Stayers task={task} herd={herd} animal={animal} />
+      {feedback ? (
+        <EmptyPlaces task={task} herd={herd} />
+      ) : (
+        <Walk key={turn} task={task} herd={herd} animal={animal} />
+      )}
+      {counting && <Count task={task} herd={herd} />}
     </View>
   );
 });
 
-/** Centres the herd in fives: a gap after the fifth in one row, or a second row under the first. */
-function arrange(count: number, { width, meadowHeight, perRow }: PlayLayout) {
-  const rows = Math.ceil(count / perRow);
-  const column = (index: number) => (index % perRow) + (index % perRow >= 5 ? 0.5 : 0);
-  const pitch = Math.min(width / (column(perRow - 1) + 1.4), (meadowHeight * 0.92) / (10 / perRow));
-  const size = Math.floor(pitch * 0.92);
-  const left = (width - column(Math.min(count, perRow) - 1) * pitch - size) / 2;
-  const top = (meadowHeight - (rows - 1) * pitch - size) / 2;
-  const placeOf = (index: number) => ({
-    left: left + column(index) * pitch,
-    top: top + Math.floor(index / perRow) * pitch,
-  });
-  return { size, rows, placeOf };
+interface PartProps {
+  task: Task;
+  herd: Herd;
+  animal: Avatar;
 }
+
+/** The places that empty, in the order that they do: from the last, so that nobody overtakes. */
+const leaversOf = (task: Task) => span(difference(task), task.minuend - 1).reverse();
+
+const Stayers = memo(function Stayers({ task, herd, animal }: PartProps) {
+  return (
+    <>
+      <View style={[styles.grass, { top: herd.horizon }]} />
+      {span(0, difference(task) - 1).map((index) => (
+        <View key={index} testID="animal-staying" style={[styles.place, herd.placeOf(index)]}>
+          <Picture name={animal} size={herd.size} />
+        </View>
+      ))}
+    </>
+  );
+});
+
+function Walk({ task, herd, animal }: PartProps) {
+  const leavers = leaversOf(task).map((index, turn) => ({
+    style: [styles.place, herd.placeOf(index)],
+    delay: departureMs(task, turn),
+  }));
+  return (
+    <>
+      {leavers.map(({ style, delay }) => (
+        <Motion key={delay} effect={fadeIn} delay={delay + STEP_OUT_MS} style={style}>
+          <EmptyPlace size={herd.size} />
+        </Motion>
+      ))}
+      {leavers.map((leaver) => (
+        <Walker key={leaver.delay} animal={animal} size={herd.size} {...leaver} />
+      ))}
+    </>
+  );
+}
+
+const EmptyPlaces = memo(function EmptyPlaces({ task, herd }: Omit<PartProps, 'animal'>) {
+  return leaversOf(task).map((index) => (
+    <View key={index} style={[styles.place, herd.placeOf(index)]}>
+      <EmptyPlace size={herd.size} />
+    </View>
+  ));
+});
 
 const styles = StyleSheet.create({
   meadow: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: palette.sky },

@@ -1,5 +1,5 @@
 import { css } from 'react-native-reanimated';
-import { fadeIn, Motion, type Effect } from '@/components/Motion';
+import { Motion, type Effect } from '@/components/Motion';
 import { Picture } from '@/components/Picture';
 
 const step = (facing: 1 | -1, hop: boolean) => ({
@@ -13,7 +13,7 @@ const step = (facing: 1 | -1, hop: boolean) => ({
 /** Two hops to the left, a turn, and two to the right. */
 const dance: Effect = {
   animationName: css.keyframes({
-    '0%': step(1, false),
+    from: step(1, false),
     '10%': step(1, true),
     '20%': step(1, false),
     '30%': step(1, true),
@@ -23,7 +23,7 @@ const dance: Effect = {
     '70%': step(-1, false),
     '80%': step(-1, true),
     '90%': step(-1, false),
-    '100%': step(1, false),
+    to: step(1, false),
   }),
   animationDuration: 2400,
   animationIterationCount: 'infinite',
@@ -32,7 +32,7 @@ const dance: Effect = {
 
 export function DancingZebra({ size }: { size: number }) {
   return (
-    <Motion testID="zebra" effect={dance} reduced={fadeIn}>
+    <Motion testID="zebra" effect={dance}>
       <Picture name="zebra" size={size} />
     </Motion>
   );

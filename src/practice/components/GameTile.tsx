@@ -3,58 +3,63 @@ import type { Size } from '@/components/Board';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
 import { Numeral } from '@/components/Typography';
-import { palette, radius, space, target, type Tone } from '@/constants/theme';
+import { palette, radius, space, target, tones } from '@/constants/theme';
 import { NoAnimals } from './NoAnimals';
+import { spokenStars } from './spoken';
 import { StandingMark, standingTones, type Standing } from './Standing';
-import { Stars, starsLabel } from './Stars';
+import { Stars } from './Stars';
 
 interface Props {
   game: number;
   stars: number;
   standing: Standing;
   offersNoHelp: boolean;
-  /** The level's colour, which binds a game and its "no animals" button into one tile. */
-  tone: Tone;
   size: Size;
+  refusals: number;
   onPlay: (helpMode: boolean) => void;
+  onRefused: () => void;
 }
 
-export function GameTile({ game, stars, standing, offersNoHelp, tone, size, onPlay }: Props) {
+/** The "no animals" button is a target of its own. A gold strap ties it to the star that it wins. */
+export function GameTile(props: Props) {
+  const { game, stars, standing, offersNoHelp, size, refusals, onPlay, onRefused } = props;
   const locked = standing === 'locked';
   const wide = size.width > size.height;
   const side = Math.max(target.least, Math.min(80, Math.max(size.width, size.height) * 0.28));
   const unit = Math.min(size.width * 0.3, size.height * 0.4, Math.max(size.width, size.height) / 6);
+  const star = unit * 0.72;
+  // From around the third star to under the button, which lies beside the tile or below it.
+  const around = star * 1.1 + 2 * space.xs;
+  const strap = wide
+    ? { width: around + space.lg, right: -space.lg + 2, top: -2, bottom: -2 }
+    : { width: around, right: 2, top: -2, bottom: -space.xl };
 
   return (
-    <View
-      style={[
-        size,
-        styles.tile,
-        wide && styles.row,
-        offersNoHelp && { backgroundColor: tone.face },
-      ]}
-    >
+    <View style={[size, wide && styles.row, styles.tile]}>
       <Tappable
         testID={`game-${game}`}
-        label={`Game ${game}, ${locked ? 'locked' : starsLabel(stars)}`}
+        label={`Game ${game}, ${locked ? 'locked' : spokenStars(stars)}`}
         disabled={locked}
         style={styles.fill}
         onPress={() => onPlay(true)}
+        onRefused={onRefused}
       >
         {({ pressed }) => (
           <Raised
-            tone={offersNoHelp ? { ...tone, face: palette.card } : standingTones[standing]}
+            tone={standingTones[standing]}
             pressed={pressed}
             corner={radius.card}
+            style={offersNoHelp && wide && styles.row}
           >
-            <View style={[styles.row, styles.heading]}>
+            <View style={[styles.row, styles.heading, offersNoHelp && styles.fill]}>
               <Numeral size={unit * 1.12} color={locked ? palette.softInk : palette.ink}>
                 {game}
               </Numeral>
-              <StandingMark standing={standing} size={unit * 1.1} />
+              <StandingMark standing={standing} size={unit * 1.1} refusals={refusals} />
             </View>
             <View style={[styles.stars, standing === 'next' && styles.plate]}>
-              <Stars earned={stars} size={unit * 0.72} />
+              {offersNoHelp && <View style={[styles.strap, strap]} />}
+              <Stars earned={stars} size={star} />
             </View>
           </Raised>
         )}
@@ -67,8 +72,8 @@ export function GameTile({ game, stars, standing, offersNoHelp, tone, size, onPl
           onPress={() => onPlay(false)}
         >
           {({ pressed }) => (
-            <Raised tone={{ ...tone, face: tone.tint }} pressed={pressed} corner={radius.card}>
-              <NoAnimals size={side * 0.74} />
+            <Raised tone={tones.gold} pressed={pressed} corner={radius.card}>
+              <NoAnimals size={side * 0.64} />
             </Raised>
           )}
         </Tappable>
@@ -78,10 +83,17 @@ export function GameTile({ game, stars, standing, offersNoHelp, tone, size, onPl
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 3, borderRadius: radius.card },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  heading: { alignItems: 'center', gap: space.sm },
+  tile: { gap: 3 },
+  // Above the stars, for when the play mark swells.
+  heading: { zIndex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
   stars: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.round },
   plate: { backgroundColor: palette.card },
+  strap: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    borderRadius: radius.round,
+    backgroundColor: tones.gold.face,
+  },
 });

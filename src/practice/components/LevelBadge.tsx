@@ -17,10 +17,12 @@ interface Props {
   standing: Standing;
   trophy: boolean;
   size: Size;
+  refusals: number;
   onPress: () => void;
+  onRefused: () => void;
 }
 
-export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
+export function LevelBadge({ level, standing, trophy, size, refusals, ...taps }: Props) {
   const locked = standing === 'locked';
   const animal = levelAnimal(level);
   const footer = Math.min(52, size.height * 0.29);
@@ -36,7 +38,7 @@ export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
       label={`Level ${level}${locked ? ', locked' : ''}${trophy ? ', trophy earned' : ''}`}
       disabled={locked}
       style={size}
-      onPress={onPress}
+      {...taps}
     >
       {({ pressed }) => (
         <Raised tone={standingTones[standing]} pressed={pressed} corner={radius.card}>
@@ -59,7 +61,7 @@ export function LevelBadge({ level, standing, trophy, size, onPress }: Props) {
             <Numeral size={footer * 0.78} style={{ width: footer * 0.9 }}>
               {level}
             </Numeral>
-            <StandingMark standing={standing} size={footer} />
+            <StandingMark standing={standing} size={footer} refusals={refusals} />
             <Picture name={trophy ? 'trophy' : 'trophyOutline'} size={footer * 0.9} />
           </View>
         </Raised>

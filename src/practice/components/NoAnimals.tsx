@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { Picture } from '@/components/Picture';
-import { palette, radius } from '@/constants/theme';
+import { Icon } from '@/components/Icon';
+import { palette, radius, tones } from '@/constants/theme';
 
-/** An animal struck through. A full red ring would say "do not tap". */
+/**
+ * A paw struck through, for a gold button. Any one animal could be the child's own, and red would
+ * say "do not tap".
+ */
 export function NoAnimals({ size }: { size: number }) {
+  const stroke = { width: size * 1.25, height: size * 0.2, borderWidth: size * 0.05 };
   return (
     <View style={styles.centre}>
-      <Picture name="zebra" size={size} />
-      <View style={[styles.stroke, { width: size * 1.25, height: size * 0.17 }]} />
+      <Icon name="footprint" size={size * 0.9} color={palette.softInk} />
+      <View style={[styles.stroke, stroke]} />
     </View>
   );
 }
@@ -18,8 +22,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     transform: [{ rotate: '-45deg' }],
     borderRadius: radius.round,
-    borderWidth: 1.5,
-    borderColor: palette.card,
-    backgroundColor: palette.wrong,
+    borderColor: tones.gold.face,
+    backgroundColor: palette.ink,
   },
 });

@@ -1,107 +1,69 @@
-import { memo, use, useMemo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/Badge';
-import type { Size } from '@/components/Board';
-import { Raised } from '@/components/Raised';
-import { Tappable } from '@/components/touch/Tappable';
-import { TapZoneContext } from '@/components/touch/TapZone';
-import { Numeral } from '@/components/Typography';
-import { palette, radius, tones } from '@/constants/theme';
-import type { Showing } from '../hooks/play';
-import { difference, span } from '../rules';
+import { lastTapAt } from '@/components/touch/lastTap';
+import type { PressEvents } from '@/components/touch/surface';
+import { useNumberKeys } from '@/components/touch/useNumberKeys';
+import { palette } from '@/constants/theme';
+import { LARGEST_NUMBER } from '@/types/limits';
 import type { PlayLayout } from '../hooks/usePlayLayout';
+import type { PadEvents } from '../hooks/useRun';
+import { difference, span, type Feedback, type Task } from '../rules';
+import { Key, type KeyLook } from './Key';
+
+const KEYS = span(1, LARGEST_NUMBER);
 
 interface Props {
-  showing: Showing;
+  task: Task;
+  open: boolean;
+  held: number | null;
+  feedback: Feedback | null;
   layout: PlayLayout;
-  onChoose: (value: number) => void;
+  events: PadEvents;
 }
 
-/** Feedback shuts and veils the pad as a whole, so that only the one or two marked keys redraw. */
-export function Pad({ showing, layout, onChoose }: Props) {
-  const screen = use(TapZoneContext);
-  const open = screen.open && showing.kind === 'asking';
-  const zone = useMemo(() => ({ ...screen, open }), [screen, open]);
+/**
+ * Reports every touch, also while it is shut, and leaves it to the rules which of them count.
+ * It is veiled as a whole, so that only the one or two marked keys redraw.
+ */
+export const Pad = memo(function Pad({ task, open, held, feedback, layout, events }: Props) {
+  const eventsOf = useCallback(
+    (key: number): PressEvents => ({
+      down: (spot) => events.press(key, spot && lastTapAt(spot)),
+      up: () => events.release(key),
+      cancel: () => events.cancel(key),
+      activate() {
+        events.press(key);
+        events.release(key);
+      },
+    }),
+    [events],
+  );
+  useNumberKeys(useCallback((digit) => eventsOf(digit === 0 ? 10 : digit), [eventsOf]));
 
-  function lookOf(value: number): Look {
-    if (showing.kind === 'asking') return 'plain';
-    if (value === showing.chosen) return showing.kind;
-    return value === difference(showing.task) ? 'missed' : 'plain';
+  function lookOf(key: number): KeyLook {
+    if (!feedback) return key === held ? 'pressed' : 'plain';
+    if (key === feedback.chosen) return feedback.kind;
+    return key === difference(task) ? 'answer' : 'plain';
   }
 
   return (
-    <TapZoneContext value={zone}>
-      <View style={[styles.pad, { rowGap: layout.keyGap }]}>
-        {span(1, 10).map((value) => (
-          <Key
-            key={value}
-            value={value}
-            look={lookOf(value)}
-            size={layout.key}
-            onChoose={onChoose}
-          />
-        ))}
-        {!open && <View style={styles.veil} />}
-      </View>
-    </TapZoneContext>
-  );
-}
-
-const KEY_TONES = {
-  plain: tones.plain,
-  right: tones.green,
-  wrong: tones.coral,
-  /** The right key, when another was pressed. */
-  missed: tones.green,
-};
-
-type Look = keyof typeof KEY_TONES;
-
-interface KeyProps extends Pick<Props, 'onChoose'> {
-  value: number;
-  look: Look;
-  size: Size;
-}
-
-const Key = memo(function Key({ value, look, size, onChoose }: KeyProps) {
-  const side = Math.min(size.width, size.height);
-  const badge = Math.max(26, side * 0.46);
-  return (
-    <Tappable
-      testID={`key-${value}`}
-      label={`${value}`}
-      style={[size, look !== 'plain' && styles.aboveVeil]}
-      onPress={() => onChoose(value)}
-    >
-      {({ pressed }) => (
-        <Raised
-          tone={KEY_TONES[look]}
-          pressed={pressed}
-          corner={Math.min(radius.button, side * 0.3)}
-          style={look === 'missed' && styles.ringed}
-        >
-          <Numeral size={side * 0.58}>{value}</Numeral>
-          {look === 'wrong' && (
-            // Centred on its key: in a corner it would seem to mark the neighbour too.
-            <Badge
-              testID="feedback-wrong"
-              label="Not right"
-              icon="cross"
-              color={palette.wrong}
-              size={badge}
-              style={[styles.cross, { top: -badge * 0.5 }]}
-            />
-          )}
-        </Raised>
-      )}
-    </Tappable>
+    <View style={[styles.pad, { rowGap: layout.keyGap }]}>
+      {KEYS.map((key) => (
+        <Key
+          key={key}
+          value={key}
+          look={lookOf(key)}
+          open={open}
+          size={layout.key}
+          eventsOf={eventsOf}
+        />
+      ))}
+      {!open && <View style={styles.veil} />}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   veil: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.veil, pointerEvents: 'none' },
-  aboveVeil: { zIndex: 1 },
-  ringed: { borderWidth: 4, borderColor: palette.right },
-  cross: { position: 'absolute' },
 });

@@ -1,40 +1,77 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Meter } from '@/components/Meter';
-import { palette, tones } from '@/constants/theme';
-import { PASS_SCORE } from '../rules';
-import { GoldStar } from './Stars';
+import { Badge } from '@/components/Badge';
+import { Motion, pop } from '@/components/Motion';
+import { palette } from '@/constants/theme';
+import type { FinishedRun } from '@/types/run';
+import { missesAllowed, span, type Verdict } from '../rules';
+import { SegmentBar, segmentSpacing } from './SegmentBar';
+import { SPOKEN_MARKS } from './spoken';
+import { EmptyStar, GoldStar } from './Stars';
 
-const HEIGHT = 26;
-const MARK = 34;
+interface Props {
+  run: FinishedRun;
+  verdict: Verdict;
+  width: number;
+  markSize: number;
+  /** When the padlock opens. */
+  delay: number;
+}
 
-/** The score, with a star at the pass mark so that a child can see whether the bar reached it. */
-export function ScoreBar({ score, width }: { score: number; width: number }) {
-  const passed = score >= PASS_SCORE;
+/** First tries from the left, then the tasks that came back, and a mark where passing begins. */
+export function ScoreBar({ run, verdict, width, markSize, delay }: Props) {
+  const { firstTryCorrect, firstTryTotal: tasks } = run;
+  // The mark can stand at the very end, and needs room there.
+  const barWidth = width - markSize * 0.7;
+  const segment = segmentSpacing(barWidth, tasks);
+  const passAt = (tasks - missesAllowed(tasks)) * (segment.width + segment.gap) - segment.gap / 2;
+
   return (
-    <View style={styles.bar}>
-      <Meter
+    <View style={{ paddingTop: markSize + 6 }}>
+      <SegmentBar
         testID="score-bar"
         label="Score"
-        percent={score}
-        width={width}
-        height={HEIGHT}
-        color={passed ? tones.green.face : tones.orange.face}
-      />
-      <View style={[styles.mark, { left: (width * PASS_SCORE) / 100 - MARK / 2 }]}>
-        {passed ? (
-          <GoldStar size={MARK} />
-        ) : (
-          <Icon name="starOutline" size={MARK} color={palette.softInk} />
+        percent={verdict.score}
+        segments={span(1, tasks).map((place) =>
+          place <= firstTryCorrect ? { missed: false, done: 1 } : { missed: true, done: 0 },
         )}
-        <View style={styles.line} />
+        width={barWidth}
+        height={Math.round(markSize * 0.62)}
+      />
+      <View
+        accessible
+        testID="pass-mark"
+        role="img"
+        aria-label={SPOKEN_MARKS[verdict.mark]}
+        style={[styles.mark, { left: passAt - markSize / 2, width: markSize }]}
+      >
+        <Sign mark={verdict.mark} size={markSize} delay={delay} />
+        <View style={styles.post} />
       </View>
     </View>
   );
 }
 
+function Sign({ mark, size, delay }: { mark: Verdict['mark']; size: number; delay: number }) {
+  if (mark === 'star') return <GoldStar size={size} />;
+  if (mark === 'no-star') return <EmptyStar size={size} />;
+  return (
+    <View>
+      <Badge
+        testID={mark === 'locked' ? 'lock' : undefined}
+        icon="lock"
+        color={palette.softInk}
+        size={size}
+      />
+      {mark === 'unlocked' && (
+        <Motion effect={pop} delay={delay} style={StyleSheet.absoluteFill}>
+          <Badge icon="unlocked" color={palette.right} size={size} />
+        </Motion>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  bar: { paddingTop: MARK + 2 },
-  mark: { position: 'absolute', top: 0, bottom: -4, width: MARK, alignItems: 'center' },
-  line: { flex: 1, width: 4, borderRadius: 2, backgroundColor: palette.softInk },
+  mark: { position: 'absolute', top: 0, bottom: -6, alignItems: 'center' },
+  post: { flex: 1, width: 3, borderRadius: 2, backgroundColor: palette.ink },
 });

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { css } from 'react-native-reanimated';
 import { Badge } from '@/components/Badge';
+import { fadeIn, Motion, type Effect } from '@/components/Motion';
 import { palette, tones, type Tone } from '@/constants/theme';
 
 /** How a level or a game stands. The next thing to play is always open. */
@@ -14,15 +16,44 @@ export const standingTones: Record<Standing, Tone> = {
 export const standingOf = (open: boolean, next: boolean): Standing =>
   next ? 'next' : open ? 'open' : 'locked';
 
+const beckon: Effect = {
+  animationName: css.keyframes({
+    from: { transform: [{ scale: 1 }] },
+    '50%': { transform: [{ scale: 1.7 }] },
+    to: { transform: [{ scale: 1 }] },
+  }),
+  animationDuration: 420,
+  animationIterationCount: 3,
+  animationTimingFunction: 'ease-in-out',
+};
+
+const blink: Effect = { ...fadeIn, animationDuration: 600, animationIterationCount: 2 };
+
+interface Props {
+  standing: Standing;
+  size: number;
+  /** How often something locked has been tapped. Each time, the play sign calls for attention. */
+  refusals: number;
+}
+
 /** A padlock on what is locked, and a play sign on the next thing to play. */
-export function StandingMark({ standing, size }: { standing: Standing; size: number }) {
+export function StandingMark({ standing, size, refusals }: Props) {
   if (standing === 'open') return null;
-  return standing === 'locked' ? (
-    <Badge testID="lock" icon="lock" color={palette.softInk} size={size} />
-  ) : (
-    <Badge icon="play" color={palette.right} size={size} style={styles.play} />
+  if (standing === 'locked') {
+    return <Badge testID="lock" icon="lock" color={palette.softInk} size={size} />;
+  }
+  const sign = (
+    <Badge testID="play-mark" icon="play" color={palette.right} size={size} style={styles.play} />
+  );
+  if (refusals === 0) return sign;
+  return (
+    <Motion key={refusals} effect={beckon} reduced={blink}>
+      {sign}
+    </Motion>
   );
 }
 
-// A triangle looks centred only when it is a little to the right.
-const styles = StyleSheet.create({ play: { paddingLeft: 3 } });
+const styles = StyleSheet.create({
+  // A triangle looks centred only when it is a little to the right.
+  play: { paddingLeft: 3 },
+});

@@ -1,13 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { css } from 'react-native-reanimated';
 import { Badge } from '@/components/Badge';
-import { fadeIn, Motion, type Effect } from '@/components/Motion';
+import { Motion, type Effect } from '@/components/Motion';
 import { Panel } from '@/components/Panel';
 import { Numeral } from '@/components/Typography';
 import { palette, tones } from '@/constants/theme';
-import type { Showing } from '../hooks/play';
-import { difference } from '../rules';
 import type { PlayLayout } from '../hooks/usePlayLayout';
+import { difference, type Feedback, type Question } from '../rules';
 
 const arrive: Effect = {
   animationName: css.keyframes({
@@ -21,50 +21,69 @@ const arrive: Effect = {
 /** The width of "5 − 2 = ?" and of "10 − 2 = ?", in multiples of the font size. */
 const lineLength = (minuend: number) => (minuend < 10 ? 3.6 : 4.05);
 
-export function TaskCard({ showing, layout }: { showing: Showing; layout: PlayLayout }) {
-  const { task, kind } = showing;
-  const { width, taskHeight: height, perRow } = layout;
-  // The check goes beside the task in landscape, and below it in portrait.
-  const size = Math.floor(Math.min(height * 0.82, width / (perRow === 10 ? 6.4 : 4.6)));
+interface Props {
+  question: Question;
+  feedback: Feedback | null;
+  helpMode: boolean;
+  layout: PlayLayout;
+}
+
+export const TaskCard = memo(function TaskCard({ question, feedback, helpMode, layout }: Props) {
+  const { task, returning, turn } = question;
+  const { width, card } = layout;
+  const right = feedback?.kind === 'right';
   // Set from the left rather than centred, so that nothing shifts when the "?" becomes a digit.
-  const indent = (width - size * lineLength(task.minuend)) / 2;
-  const check = size * (perRow === 10 ? 0.8 : 0.7);
-  const besideOrBelow =
-    perRow === 10
-      ? { left: width - indent + check * 0.2 }
-      : {
-          left: (width - check) / 2,
-          bottom: Math.max(-check / 4, (height - size) / 4 - check / 2),
-        };
+  const indent = (width - card.fontSize * lineLength(task.minuend)) / 2;
+  const mark = card.fontSize * 0.68;
+  const aboveOrBelow = Math.max(0, (card.height - card.fontSize) / 4 - mark / 2);
+  const centred = (width - mark) / 2;
 
   return (
-    <Panel style={[styles.card, { height }, kind === 'right' && styles.right]}>
-      <Motion effect={arrive} reduced={fadeIn} style={{ marginLeft: indent }}>
-        <Numeral testID="task" size={size}>
-          {`${task.minuend} − ${task.subtrahend} = `}
-          <Text style={kind === 'asking' ? styles.unknown : styles.known}>
-            {kind === 'asking' ? '?' : difference(task)}
+    <Panel style={[styles.card, { height: card.height }, right && styles.right]}>
+      {returning && (
+        <Badge
+          testID="return-mark"
+          icon="returning"
+          color={tones.orange.face}
+          iconColor={palette.ink}
+          size={mark}
+          style={[
+            styles.mark,
+            card.wide ? { left: indent - mark * 1.5 } : { left: centred, top: aboveOrBelow },
+          ]}
+        />
+      )}
+      <Motion key={turn} effect={arrive} style={{ marginLeft: indent }}>
+        <Numeral testID="task" size={card.fontSize}>
+          {`${task.minuend} `}
+          <Text style={helpMode && styles.takenAway}>{`− ${task.subtrahend}`}</Text>
+          {' = '}
+          <Text style={feedback ? styles.known : styles.unknown}>
+            {feedback ? difference(task) : '?'}
           </Text>
         </Numeral>
       </Motion>
-      {kind === 'right' && (
+      {right && (
         <Badge
           testID="feedback-right"
-          label="Right"
           icon="check"
           color={palette.right}
-          size={check}
-          style={[styles.check, besideOrBelow]}
+          size={mark}
+          style={[
+            styles.mark,
+            card.wide ? { right: indent - mark * 1.5 } : { left: centred, bottom: aboveOrBelow },
+          ]}
         />
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, justifyContent: 'center' },
   right: { backgroundColor: tones.green.tint },
+  takenAway: { color: palette.takenAway },
   unknown: { color: palette.unknown },
   known: { color: palette.right },
-  check: { position: 'absolute' },
+  mark: { position: 'absolute' },
 });

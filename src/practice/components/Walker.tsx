@@ -1,83 +1,60 @@
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { css } from 'react-native-reanimated';
-import { Icon } from '@/components/Icon';
-import { fadeIn, Motion, type Effect } from '@/components/Motion';
+import { Motion, type Effect } from '@/components/Motion';
 import { Picture } from '@/components/Picture';
-import { palette } from '@/constants/theme';
 import type { Avatar } from '@/types/records';
 import { span } from '../rules';
 
-const WALK_MS = 1150;
+/** Each stride is as long as the animal is wide, and this many take it out of any meadow. */
+const STRIDES = 12;
 
-/** The part of the walk, in percent, that goes on turning round. */
-const TURN = 12;
+const STRIDE_MS = 190;
 
-const HALF_STEPS = 11;
+/** Turning round takes as long as one stride. */
+const percentAfter = (strides: number) => `${(100 * (strides + 1)) / (STRIDES + 1)}%`;
 
-/** Moves by its own width, so that one set of keyframes serves every distance. */
-const travel: Effect = {
+const pose = (strides: number, facing: 1 | -1, inTheAir = false) => ({
+  transform: [
+    { translateX: `${100 * strides}%` as const },
+    { translateY: inTheAir ? ('-7%' as const) : ('0%' as const) },
+    { rotate: inTheAir ? '-6deg' : '0deg' },
+    { scaleX: facing },
+  ],
+});
+
+/** Turns to face right, and trots off. */
+const walkOff: Effect = {
   animationName: css.keyframes({
-    from: { transform: [{ translateX: '0%' }] },
-    [`${TURN}%`]: { transform: [{ translateX: '0%' }] },
-    '30%': { transform: [{ translateX: '12%' }] },
-    to: { transform: [{ translateX: '100%' }] },
+    from: { ...pose(0, 1), opacity: 1 },
+    ...Object.fromEntries(
+      span(0, STRIDES - 1).flatMap((stride) => [
+        [percentAfter(stride), { ...pose(stride, -1), opacity: 1 }],
+        [percentAfter(stride + 0.5), pose(stride + 0.5, -1, true)],
+      ]),
+    ),
+    to: { ...pose(STRIDES, -1), opacity: 0 },
   }),
-  animationDuration: WALK_MS,
+  animationDuration: (STRIDES + 1) * STRIDE_MS,
   animationTimingFunction: 'linear',
 };
 
-const pose = (facing: 1 | -1, lift: number, lean: number, opacity = 1) => ({
-  opacity,
-  transform: [{ translateY: `${-lift}%` as const }, { rotate: `${lean}deg` }, { scaleX: facing }],
-});
-
-/** Turns to face right, then bobs and rocks from foot to foot. */
-const gait: Effect = {
-  animationName: css.keyframes({
-    from: pose(1, 0, 0),
-    ...Object.fromEntries(
-      span(0, HALF_STEPS - 1).map((step) => [
-        `${TURN + (step * (100 - TURN)) / HALF_STEPS}%`,
-        step % 2 === 0 ? pose(-1, 0, 0) : pose(-1, 9, step % 4 === 1 ? -9 : 7),
-      ]),
-    ),
-    to: pose(-1, 0, 0, 0),
-  }),
-  animationDuration: WALK_MS,
-  animationTimingFunction: 'ease-in-out',
+const fadeAway: Effect = {
+  animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0 } }),
+  animationDuration: 300,
 };
-
-const fadeOut: Effect = { ...fadeIn, animationDirection: 'reverse', animationDuration: 700 };
 
 interface Props {
   animal: Avatar;
   size: number;
-  distance: number;
   delay: number;
+  style: StyleProp<ViewStyle>;
 }
 
-/** An animal that leaves. Its footprint stays, so a child who looked away can still read the story. */
-export function Walker({ animal, size, distance, delay }: Props) {
+/** An animal that leaves. */
+export function Walker({ animal, size, ...motion }: Props) {
   return (
-    <>
-      <Motion
-        effect={fadeIn}
-        reduced={fadeIn}
-        delay={delay + 200}
-        style={[styles.footprint, { width: size, top: size * 0.68 }]}
-      >
-        <Icon name="footprint" size={size * 0.3} color={palette.footprint} />
-      </Motion>
-      <Motion effect={travel} delay={delay} style={[styles.path, { width: distance }]}>
-        <Motion testID="animal-leaving" effect={gait} reduced={fadeOut} delay={delay}>
-          <Picture name={animal} size={size} />
-        </Motion>
-      </Motion>
-    </>
+    <Motion testID="animal-leaving" effect={walkOff} reduced={fadeAway} {...motion}>
+      <Picture name={animal} size={size} />
+    </Motion>
   );
 }
-
-const styles = StyleSheet.create({
-  footprint: { position: 'absolute' },
-  path: { alignItems: 'flex-start' },
-});

@@ -6,15 +6,17 @@ import { space, target } from '@/constants/theme';
 export interface PlayLayout {
   width: number;
   gap: number;
-  taskHeight: number;
+  /** The task's card. Its marks stand beside the task if it is wide, else above and below. */
+  card: { height: number; fontSize: number; wide: boolean };
   meadowHeight: number;
-  /** Keys and animals stand in one row of ten or in two rows of five. */
-  perRow: 5 | 10;
   key: Size;
   keyGap: number;
 }
 
 const WIDEST = 1100;
+
+/** The font size, as a part of the card's height. */
+const TYPE_SHARE = 0.82;
 
 /** Shares the stage between the task, the animals and the pad. */
 export function usePlayLayout(helpMode: boolean): PlayLayout {
@@ -22,19 +24,32 @@ export function usePlayLayout(helpMode: boolean): PlayLayout {
 
   return useMemo(() => {
     const width = Math.min(stageWidth, WIDEST);
-    const perRow = width > height && width >= 10 * target.least + 9 * space.xs ? 10 : 5;
-    const rows = 10 / perRow;
-    const keyGap = Math.min(gap * 0.75, (width - perRow * target.least) / (perRow - 1));
+    const oneRowFits = width >= 10 * target.least + 9 * space.xs;
+    const twoRowsFit = height >= 5 * target.least;
+    const wide = width > height && (oneRowFits || !twoRowsFit);
+
+    const [rows, perRow] = wide ? [1, 10] : [2, 5];
+    const spare = (width - perRow * target.least) / (perRow - 1);
+    const keyGap = Math.max(3, Math.min(gap * 0.75, spare));
     const keyWidth = Math.floor((width - keyGap * (perRow - 1)) / perRow);
-    const keyHeight = Math.max(
-      target.least,
-      Math.min(keyWidth * 1.3, (height * 0.28) / rows ** 0.7),
-    );
+    const tallest = Math.min(keyWidth * 1.3, (height * 0.28) / rows ** 0.7);
+    const keyHeight = Math.max(Math.min(target.least, keyWidth), tallest);
 
     const left = height - rows * keyHeight - (rows - 1) * keyGap - gap;
-    const meadowHeight = helpMode ? Math.min(left * 0.47, (rows * width * 1.7) / perRow) : 0;
-    const taskHeight = Math.min(helpMode ? left - meadowHeight - gap : left, width * 0.62, 320);
-    const key = { width: keyWidth, height: keyHeight };
-    return { width, gap, taskHeight, meadowHeight, perRow, key, keyGap };
+    const widestType = width / (wide ? 6.4 : 4.6);
+    const cardHeight = helpMode
+      ? Math.min((left - gap) * 0.52, wide ? widestType / TYPE_SHARE : width * 0.62)
+      : Math.min(left, width * 0.62, 320);
+    const meadowHeight = helpMode ? Math.min(left - gap - cardHeight, width * 0.62) : 0;
+    const fontSize = Math.floor(Math.min(cardHeight * TYPE_SHARE, widestType));
+
+    return {
+      width,
+      gap,
+      card: { height: cardHeight, fontSize, wide },
+      meadowHeight,
+      key: { width: keyWidth, height: keyHeight },
+      keyGap,
+    };
   }, [stageWidth, height, gap, helpMode]);
 }

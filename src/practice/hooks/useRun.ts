@@ -1,65 +1,101 @@
-import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { afterPaint } from '@/services/afterPaint';
-import { timestamp } from '@/services/clock';
+import { timestamp, uptime } from '@/services/clock';
 import { playChime } from '@/services/sound';
 import { ownedBy, type SaveStore } from '@/state/saveStore';
 import { useSaveStore } from '@/state/useSave';
 import type { Player } from '@/types/records';
 import type { RunSetup } from '@/types/run';
 import {
-  answer,
   buildGame,
+  cancelKey,
+  endPhase,
   entryAfter,
   isFinished,
+  isGameOpen,
   levelAt,
+  pausePlay,
+  phaseMs,
+  pressKey,
+  releaseKey,
+  REST_MS,
   resultAfter,
+  resumePlay,
+  startPlay,
   startRun,
-  type Outcome,
+  type Play,
+  type RunState,
 } from '../rules';
-import { afterFeedback, asking, withPause, type Play } from './play';
 
-/** A miss stays up long enough to read the right answer. */
-const FEEDBACK_MS = { right: 700, wrong: 2000 };
-
-/** A run over time: the draw, each answer with its feedback and saving, and pause. */
-export function useRun(setup: RunSetup, player: Player) {
-  const store = useSaveStore();
-  const [play, setPlay] = useState(() => begin(setup, player, store));
-
-  // Two taps can arrive before the next render. The second must see what the first did.
-  const current = useRef(play);
-  const move = useCallback((step: (play: Play) => Play) => {
-    current.current = step(current.current);
-    setPlay(current.current);
-  }, []);
-
-  const choose = useCallback(
-    (value: number) => {
-      const { run, phase } = current.current;
-      if (phase.kind !== 'asking') return;
-      const outcome = answer(run, phase.task.key, value);
-      const kind = outcome.mistake ? 'wrong' : 'right';
-      move((play) => ({ ...play, run: outcome.run, phase: { ...phase, kind, chosen: value } }));
-      afterPaint(() => follow(outcome, store));
-    },
-    [move, store],
-  );
-
-  const { kind } = play.phase;
-  useEffect(() => {
-    if (kind !== 'right' && kind !== 'wrong') return;
-    // As a transition, the next herd is prepared between frames.
-    const timer = setTimeout(() => startTransition(() => move(afterFeedback)), FEEDBACK_MS[kind]);
-    return () => clearTimeout(timer);
-  }, [kind, move]);
-
-  const pause = useCallback(() => move((play) => withPause(play, true)), [move]);
-  const resume = useCallback(() => move((play) => withPause(play, false)), [move]);
-
-  return { ...play, choose, pause, resume };
+export interface PadEvents {
+  press(key: number, spotTappedAt?: number): void;
+  release(key: number): void;
+  cancel(key: number): void;
 }
 
-function begin(setup: RunSetup, { id, tasksPerGame, repeats }: Player, store: SaveStore): Play {
+/** Gives the steps of a run their clock, and each answer its sound and saving. */
+export function useRun(setup: RunSetup, player: Player) {
+  const store = useSaveStore();
+  const [play, setPlay] = useState(() => startPlay(drawRun(setup, player, store)));
+  const [saved, setSaved] = useState(false);
+
+  // Two touches can arrive before the next render. The second must see what the first did.
+  const latest = useRef(play);
+
+  const { step, ...controls } = useMemo(() => {
+    function step(next: (play: Play) => Play) {
+      latest.current = next(latest.current);
+      setPlay(latest.current);
+    }
+
+    function record({ run, question, phase }: Play) {
+      const { playerId } = run;
+      if (phase.kind === 'wrong') {
+        const mistake = { playerId, taskKey: question.task.key };
+        store.saveMistake(playerId, (mistakes) => entryAfter(mistake, mistakes, timestamp()));
+        return;
+      }
+      playChime();
+      if (isFinished(run)) setSaved(saveResult(run, store));
+    }
+
+    const pad: PadEvents = {
+      press: (key, spotTappedAt) =>
+        step((play) => pressKey(play, { key, at: uptime(), spotTappedAt })),
+      cancel: (key) => step((play) => cancelKey(play, key)),
+      release(key) {
+        const before = latest.current;
+        step((play) => releaseKey(play, key, uptime()));
+        const after = latest.current;
+        // Feedback waits for neither the sound nor the saving.
+        if (after.run !== before.run) afterPaint(() => record(after));
+      },
+    };
+    return { step, pad, pause: () => step(pausePlay), resume: () => step(resumePlay) };
+  }, [store]);
+
+  const { phase } = play;
+  const lasts = phaseMs(play);
+  useEffect(() => {
+    if (lasts === null) return;
+    const end = (play: Play) => (play.phase === phase ? endPhase(play) : play);
+    // As a transition, the next herd is prepared between frames.
+    const timer = setTimeout(() => startTransition(() => step(end)), lasts);
+    return () => clearTimeout(timer);
+  }, [phase, lasts, step]);
+
+  const { held, streaks } = play.touches;
+  const heldSince = held && streaks[held];
+  useEffect(() => {
+    if (held === null) return;
+    const timer = setTimeout(() => controls.pad.cancel(held), REST_MS);
+    return () => clearTimeout(timer);
+  }, [held, heldSince, controls.pad]);
+
+  return { ...play, ...controls, saved };
+}
+
+function drawRun(setup: RunSetup, { id, tasksPerGame, repeats }: Player, store: SaveStore) {
   const { results, mistakes } = store.getState();
   const tasks = buildGame(
     levelAt(setup.level).taskPool,
@@ -68,17 +104,13 @@ function begin(setup: RunSetup, { id, tasksPerGame, repeats }: Player, store: Sa
     ownedBy(mistakes, id),
     Math.random,
   );
-  return asking(startRun(setup, tasks, repeats), 0);
+  return startRun(setup, tasks, repeats);
 }
 
-/** The sound and the saving that an answer leads to. Feedback waits for neither. */
-function follow({ run, mistake }: Outcome, store: SaveStore) {
-  if (mistake) {
-    store.saveMistake(run.playerId, (mistakes) => entryAfter(mistake, mistakes, timestamp()));
-    return;
-  }
-  playChime();
-  if (isFinished(run)) {
-    store.saveResult(run.playerId, (results) => resultAfter(run, results, timestamp()));
-  }
+/** Says whether the result was stored. It is not if a reset in another tab has locked the game. */
+function saveResult(run: RunState, store: SaveStore): boolean {
+  const written = store.saveResult(run.playerId, (results) =>
+    isGameOpen(results, run) ? resultAfter(run, results, timestamp()) : undefined,
+  );
+  return written && isGameOpen(ownedBy(store.getState().results, run.playerId), run);
 }

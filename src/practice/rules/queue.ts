@@ -6,7 +6,6 @@ import { difference, taskFor } from './tasks';
 export interface QueueItem {
   taskKey: TaskKey;
   correctNeeded: number;
-  asked: boolean;
 }
 
 export interface RunState extends RunSetup {
@@ -15,6 +14,8 @@ export interface RunState extends RunSetup {
   tasks: readonly TaskKey[];
   /** The tasks still open, the one being asked in front. */
   queue: readonly QueueItem[];
+  /** The tasks that were wrong at their first try, and so came back. */
+  missed: readonly TaskKey[];
   firstTryCorrect: number;
   firstTryTotal: number;
 }
@@ -29,8 +30,8 @@ export interface Outcome {
 const TASKS_BEFORE_RETRY = 2;
 
 export function startRun(setup: RunSetup, tasks: readonly TaskKey[], repeats: number): RunState {
-  const queue = tasks.map((taskKey) => ({ taskKey, correctNeeded: 1, asked: false }));
-  return { ...setup, repeats, tasks, queue, firstTryCorrect: 0, firstTryTotal: 0 };
+  const queue = tasks.map((taskKey) => ({ taskKey, correctNeeded: 1 }));
+  return { ...setup, repeats, tasks, queue, missed: [], firstTryCorrect: 0, firstTryTotal: 0 };
 }
 
 /** Applies one answer. An answer to any task but the one in front changes nothing. */
@@ -39,11 +40,12 @@ export function answer(run: RunState, taskKey: TaskKey, value: number): Outcome 
   if (front?.taskKey !== taskKey) return { run, mistake: null };
 
   const right = value === difference(taskFor(taskKey));
-  const firstTry = !front.asked;
+  const firstTry = !run.missed.includes(taskKey);
   return {
     run: {
       ...run,
       queue: right ? afterRight(front, waiting) : afterWrong(front, waiting, run.repeats),
+      missed: firstTry && !right ? [...run.missed, taskKey] : run.missed,
       firstTryCorrect: run.firstTryCorrect + Number(firstTry && right),
       firstTryTotal: run.firstTryTotal + Number(firstTry),
     },
@@ -60,12 +62,9 @@ function afterRight(item: QueueItem, waiting: QueueItem[]): QueueItem[] {
 function afterWrong(item: QueueItem, waiting: QueueItem[], repeats: number): QueueItem[] {
   return [
     ...waiting.slice(0, TASKS_BEFORE_RETRY),
-    { ...item, correctNeeded: repeats, asked: true },
+    { ...item, correctNeeded: repeats },
     ...waiting.slice(TASKS_BEFORE_RETRY),
   ];
 }
 
 export const isFinished = (run: RunState): boolean => run.queue.length === 0;
-
-/** From 0 to 1. It counts distinct tasks, so a mistake never moves it backwards. */
-export const shareDone = (run: RunState): number => 1 - run.queue.length / run.tasks.length;

@@ -6,7 +6,7 @@ import { starsIn } from './results';
 /** One player's results. Locks and trophies are derived from them and never stored. */
 type Results = readonly GameResult[];
 
-const STARS_TO_PASS = 2;
+export const STARS_TO_PASS = 2;
 
 const isPassed = (results: Results, game: GameId): boolean =>
   starsIn(results, game) >= STARS_TO_PASS;
@@ -23,10 +23,10 @@ export const isGameOpen = (results: Results, { level, game }: GameId): boolean =
 export const offersNoHelp = (results: Results, game: GameId): boolean =>
   isGameOpen(results, game) && isPassed(results, game);
 
-/** The game after this one, if there is one and it is open. */
-export function openGameAfter(results: Results, { level, game }: GameId): GameId | undefined {
-  const next = game < GAMES_PER_LEVEL ? { level, game: game + 1 } : { level: level + 1, game: 1 };
-  return next.level <= LAST_LEVEL && isGameOpen(results, next) ? next : undefined;
+/** Game 72 has none. */
+export function gameAfter({ level, game }: GameId): GameId | undefined {
+  if (game < GAMES_PER_LEVEL) return { level, game: game + 1 };
+  return level < LAST_LEVEL ? { level: level + 1, game: 1 } : undefined;
 }
 
 /** The first game not yet passed, or none when all 72 are. */

@@ -52,7 +52,8 @@ test('level 8 fills half of its slots from the mistake list, for 3 to 10 tasks',
   // Having been seen, they win no other slot.
   const records = { mistakes: missed(list), results: [seenIn(8, list)] };
   [2, 2, 3, 3, 4, 4, 5, 5].forEach((slots, index) => {
-    for (const tasks of draws(8, index + 3, records)) expect(among(tasks, list)).toHaveLength(slots);
+    for (const tasks of draws(8, index + 3, records))
+      expect(among(tasks, list)).toHaveLength(slots);
   });
 });
 

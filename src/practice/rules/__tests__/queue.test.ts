@@ -1,5 +1,14 @@
 import { aMistake } from '@testing/records';
-import { answer, difference, entryAfter, isFinished, shareDone, startRun, taskFor } from '..';
+import {
+  answer,
+  difference,
+  entryAfter,
+  isFinished,
+  progressOf,
+  shareDone,
+  startRun,
+  taskFor,
+} from '..';
 
 const [A, B, C, D, E] = ['5-2', '6-1', '7-3', '8-2', '9-2'];
 const setup = { playerId: 'mila', level: 7, game: 1, helpMode: true };
@@ -50,9 +59,22 @@ test('an answer to a task that is not in front, or after the end, changes nothin
   }
 });
 
-test('progress counts distinct tasks', () => {
-  const run = right(start([A, B, C, D]));
-  expect([shareDone(run), shareDone(wrong(run))]).toEqual([0.25, 0.25]);
+test('a missed task fills by one part for each repeat, and another miss empties it alone', () => {
+  const progress = (run) => [A, B].map((task) => progressOf(run, task));
+  const whole = { missed: false, done: 1 };
+  expect(progress(start([A, B], 3))).toEqual(Array(2).fill({ missed: false, done: 0 }));
+  const twoOfThree = right(right(right(wrong(start([A, B], 3)))));
+  expect(progress(twoOfThree)).toEqual([{ missed: true, done: 2 / 3 }, whole]);
+  expect(progress(wrong(twoOfThree))).toEqual([{ missed: true, done: 0 }, whole]);
+  expect(progress(right(twoOfThree))).toEqual([{ missed: true, done: 1 }, whole]);
+});
+
+test('every right answer moves the bar', () => {
+  const shares = [];
+  for (let run = wrong(start([A, B])); !isFinished(run); run = right(run)) {
+    shares.push(shareDone(right(run)));
+  }
+  expect(shares).toEqual([0.5, 0.75, 1]);
 });
 
 test("each miss adds 1 to its own task's entry", () => {

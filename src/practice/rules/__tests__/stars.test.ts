@@ -1,11 +1,11 @@
 import { aResult, passedGames } from '@testing/records';
 import {
+  gameAfter,
   gameToPlay,
   hasTrophy,
   isGameOpen,
   missesAllowed,
   offersNoHelp,
-  openGameAfter,
   resultAfter,
   scoreOf,
   starsEarned,
@@ -73,15 +73,16 @@ test('no-help mode is no way into a locked game', () => {
 });
 
 test('a trophy and the next level need all nine games', () => {
-  const last = { level: 1, game: 9 };
+  const next = gameAfter({ level: 1, game: 9 });
+  expect(next).toEqual({ level: 2, game: 1 });
   const gap = passedGames(9).filter((result) => result.game !== 4);
-  expect([hasTrophy(gap, 1), openGameAfter(gap, last)]).toEqual([false, undefined]);
+  expect([hasTrophy(gap, 1), isGameOpen(gap, next)]).toEqual([false, false]);
   expect(hasTrophy(passedGames(9), 1)).toBe(true);
-  expect(openGameAfter(passedGames(9), last)).toEqual({ level: 2, game: 1 });
+  expect(isGameOpen(passedGames(9), next)).toBe(true);
 });
 
 test('nothing follows game 72', () => {
   expect(gameToPlay(passedGames(71))).toEqual({ level: 8, game: 9 });
   expect(gameToPlay(passedGames(72))).toBeUndefined();
-  expect(openGameAfter(passedGames(72), { level: 8, game: 9 })).toBeUndefined();
+  expect(gameAfter({ level: 8, game: 9 })).toBeUndefined();
 });

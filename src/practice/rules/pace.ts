@@ -1,0 +1,25 @@
+// How long things take in a run, in milliseconds.
+import { LARGEST_NUMBER } from '@/types/limits';
+import { difference, type Task } from './tasks';
+
+/** The pad stays shut for a second tap on whatever started or resumed the game. */
+export const START_MS = 800;
+
+/** The pad stays shut for a tap that was on its way as the task changed. */
+export const ARRIVAL_MS = 400;
+
+export const RIGHT_MS = 700;
+
+/** When the leaver who goes `turn`th, counted from 0, sets off. */
+export function departureMs({ minuend }: Task, turn: number): number {
+  const timeToSeeThemAll = 800 + (700 * (minuend - 2)) / (LARGEST_NUMBER - 2);
+  return timeToSeeThemAll + 250 * turn;
+}
+
+/** When, after a miss, the animal that stayed gets its `number`. A long count goes faster. */
+export const countMs = (task: Task, number: number): number =>
+  300 + (number - 1) * Math.min(400, 1800 / difference(task));
+
+/** A miss stays up long enough to read the right answer, and to see the count end on it. */
+export const wrongMs = (task: Task, helpMode: boolean): number =>
+  Math.max(2000, helpMode ? countMs(task, difference(task)) + 900 : 0);
