@@ -1,6 +1,7 @@
-// Stand-ins for the libraries that need a device, for the screen tests.
+// Fakes of the libraries that need a device, for the screen tests.
 const mockDevice = {
   codes: [],
+  /** Called for each sound that is heard. */
   replay: jest.fn(async () => {}),
   openBrowser: jest.fn(async () => {}),
   fontError: null,
@@ -9,12 +10,18 @@ const mockDevice = {
 jest.mock('expo-av', () => ({
   Audio: {
     Sound: class {
-      loadAsync = async () => {};
-      replayAsync = mockDevice.replay;
+      async loadAsync(source) {
+        this.loaded = source !== undefined;
+      }
+      async replayAsync() {
+        if (!this.loaded) throw new Error('The sound is not loaded');
+        await mockDevice.replay();
+      }
     },
   },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
 jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [!mockDevice.fontError, mockDevice.fontError],

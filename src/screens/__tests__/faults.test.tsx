@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { aPlayer, aSave, passedGames } from '@testing/records';
 import * as gate from '@/gate/problem';
-import { failingMedium, memoryMedium } from '@testing/media';
+import { File } from '@testing/fakeFileSystem';
 import {
+  answerRight,
   count,
   device,
+  find,
   finger,
   finishGame,
   front,
@@ -17,30 +19,54 @@ import {
 
 const short = aSave({ players: [aPlayer({ tasksPerGame: 3 })] });
 
-afterEach(() => (device.fontError = null));
+afterEach(() => {
+  device.fontError = null;
+  File.prototype.write.mockRestore?.();
+});
 
-test.each([
-  [1, 1, 'storage/write-retried'],
-  [2, 0, 'storage/write-failed'],
-])(
-  'after %i failed writes the icon shows, and %i result unlocks the next game',
-  async (failures, results, code) => {
-    const texts = new Map();
-    const { saved } = await startGame(short, {
-      texts,
-      medium: failingMedium(memoryMedium(texts), failures),
-    });
-    await finishGame();
-    expect([count('save-error'), count('next'), saved().results.length]).toEqual([
-      1,
-      results,
-      results,
-    ]);
-    expect(device.codes).toEqual([code]);
-    await wait(8000);
-    expect(count('save-error')).toBe(0);
-  },
-);
+/** Plays until one right answer is left to give. */
+async function nearlyFinish() {
+  const phone = await startGame(short);
+  await answerRight();
+  await answerRight();
+  return phone;
+}
+
+function failNextWrites(times) {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementation(function (text) {
+    if (times-- > 0) throw new Error('The disk is full');
+    write.call(this, text);
+  });
+}
+
+test('after one failed write the icon shows for a while, and the retry unlocks', async () => {
+  const { saved } = await nearlyFinish();
+  failNextWrites(1);
+  await finishGame();
+  expect([count('save-error'), count('next'), saved().results.length]).toEqual([1, 1, 1]);
+  expect(device.codes).toEqual(['storage/write-retried']);
+  await wait(8000);
+  expect(count('save-error')).toBe(0);
+});
+
+test('a result that is not saved unlocks nothing, and the icon stays on its screen', async () => {
+  const { saved } = await nearlyFinish();
+  failNextWrites(Infinity);
+  await finishGame();
+  await wait(20_000);
+  expect([count('save-error'), count('next'), count('no-help')]).toEqual([1, 0, 0]);
+  expect(find('pass-mark')).toHaveAccessibleName(/stays locked/);
+  expect([saved().results, device.codes]).toEqual([[], ['storage/write-failed']]);
+  await tap('back');
+  expect(count('save-error')).toBe(0);
+});
+
+test('an error that nothing caught is reported, and still reaches React Native', () => {
+  const error = new Error('Mila');
+  expect(() => ErrorUtils.getGlobalHandler()(error, false)).toThrow(error);
+  expect(device.codes).toEqual(['crash/uncaught']);
+});
 
 test('a game plays with no fonts and a sound that will not play', async () => {
   device.fontError = new Error('No font');

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { aResult, aSave } from '@testing/records';
 import {
+  answerRight,
   answerWrong,
   count,
   device,
@@ -10,7 +11,6 @@ import {
   front,
   launch,
   passGate,
-  rightKey,
   startGame,
   tap,
   textOf,
@@ -18,7 +18,7 @@ import {
 } from './phone';
 
 test('from a fresh install to stars and an unlocked game, all there after a restart', async () => {
-  const { texts, saved } = await launch();
+  const { saved } = await launch();
   expect(count('open-players')).toBe(0);
   await tap('add-player');
   await passGate();
@@ -30,7 +30,9 @@ test('from a fresh install to stars and an unlocked game, all there after a rest
   await answerWrong();
   await finishGame();
   expect(find('score-bar')).toHaveAccessibilityValue({ now: 80 });
-  expect(device.replay).toHaveBeenCalledTimes(6);
+  await wait(1000);
+  // Six right answers, and two stars.
+  expect(device.replay).toHaveBeenCalledTimes(8);
   expect(saved()).toMatchObject({
     players: [{ name: 'Mila' }],
     results: [{ stars: 2, attempts: 1 }],
@@ -38,7 +40,10 @@ test('from a fresh install to stars and an unlocked game, all there after a rest
   });
 
   screen.unmount();
-  await startGame(undefined, { texts, tile: 'game-2' });
+  await launch();
+  for (const id of ['player-tile', 'level-1']) await tap(id);
+  expect(count('star-earned')).toBe(2);
+  await tap('game-2');
   expect(front()).toBe('play');
 });
 
@@ -64,7 +69,7 @@ test('a replay with no animals earns the third star, and next brings them back',
 
 test('feedback comes before the save, and going to the background saves and keeps the run', async () => {
   const { saved } = await startGame(aSave());
-  await tap(rightKey(), 750);
+  await answerRight();
   const task = textOf(find('task'));
   fireEvent(find('key-10'), 'accessibilityTap');
   expect([count('feedback-wrong'), saved().mistakes]).toEqual([1, []]);
@@ -73,7 +78,7 @@ test('feedback comes before the save, and going to the background saves and keep
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
   act(() => announce('background'));
   expect(saved().mistakes).toHaveLength(1);
-  await wait(600_000);
+  await wait(60_000);
   act(() => announce('active'));
   expect(find('progress')).toHaveAccessibilityValue({ now: 20 });
   expect(textOf(find('task'))).not.toBe(task);

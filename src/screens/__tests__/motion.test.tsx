@@ -1,32 +1,47 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { aPlayer, aSave, passedGames } from '@testing/records';
 import { Motion } from '@/components/Motion';
-import { finger, finishGame, launch, passGate, tap } from './phone';
+import { finger, finishGame, launch, passGate, tap, untilAsked } from './phone';
 
-// Under Jest reanimated skips this step, so keyframes that a phone rejects would go unnoticed.
-test("every effect's keyframes pass reanimated's native normalisation", async () => {
-  const keyframes = new Set();
-  const collect = () =>
-    screen.UNSAFE_getAllByType(Motion).forEach(({ props: { effect, reduced = effect } }) => {
-      keyframes.add(effect.animationName).add(reduced.animationName);
-    });
-
-  await launch(aSave({ players: [aPlayer({ tasksPerGame: 3 })], results: passedGames(8) }));
-  for (const id of ['player-tile', 'level-1', 'game-9']) await tap(id);
-  collect();
+/** Calls back with each Motion on a tour that meets every effect. */
+async function forEachMotion(check) {
+  const look = () => screen.UNSAFE_getAllByType(Motion).forEach(check);
+  await launch(aSave({ players: [aPlayer()], results: passedGames(8) }));
+  for (const id of ['player-tile', 'level-2', 'level-1', 'game-9']) await tap(id);
+  look();
+  await untilAsked();
+  await tap('key-10');
+  look();
   await finishGame();
   await tap('open-trophies');
-  collect();
+  look();
   for (const id of ['back', 'back', 'back', 'back', 'open-players']) await tap(id);
   await passGate();
   await tap('delete-player');
   await act(async () => finger('confirm').down());
-  collect();
+  look();
+}
 
-  expect(keyframes.size).toBe(7);
+// Under Jest reanimated skips this step, so keyframes that a phone rejects would go unnoticed.
+test("every effect passes reanimated's native normalisation, and runs from start to end", async () => {
+  const keyframes = new Set();
+  await forEachMotion(({ props: { effect, reduced = effect } }) => {
+    keyframes.add(effect.animationName).add(reduced.animationName);
+  });
+
+  expect(keyframes.size).toBe(8);
   for (const rule of keyframes) {
     const tracks = Object.values(rule.getNormalizedKeyframesConfig('RCTView').keyframesStyle);
     const spans = tracks.map((frames) => [frames[0].offset, frames.at(-1).offset]);
     expect(new Set(spans.map(String))).toEqual(new Set(['0,1']));
   }
 });
+
+test('a view is drawn in its first frame before its animation starts', () =>
+  forEachMotion((motion) => {
+    const { style } = motion.find(({ type }) => type === 'View').props;
+    expect(StyleSheet.flatten(style)).toMatchObject(
+      motion.props.effect.animationName.cssRules.from,
+    );
+  }));

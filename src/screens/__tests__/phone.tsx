@@ -1,24 +1,31 @@
-// Runs the whole app as a phone would, with stand-ins for only what needs a device.
+// Boots the app from its entry file as a phone would, with fakes for only what needs a device.
 import { act, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
-import { Root } from '@/app/Root';
-import { Diagnostics } from '@/services/diagnostics';
-import { openStorage } from '@/services/storage';
-import { memoryMedium } from '@testing/media';
-import { openSaveStore } from '@/state/saveStore';
+import { disk } from '@testing/fakeFileSystem';
 
 export const { device } = global;
 
-const SAVE = 'subtraction-save';
+const SAVE = 'subtraction-save.json';
+
+const register = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const [, provideApp] = register.mock.calls.findLast(([name]) => name === 'main');
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   device.codes.length = 0;
+  disk.start([]);
 });
 
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Time passes in steps: one `act` holds back the render that sets the next timer. */
+export async function wait(ms) {
+  const step = ms > 4000 ? 500 : 50;
+  for (let left = ms; left >= 0; left -= step) {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(left, step)));
+  }
+}
 
 /** Earlier screens stay mounted. The one in front comes last. */
 export const find = (id) => screen.getAllByTestId(id).at(-1);
@@ -32,22 +39,45 @@ export const textOf = (node) =>
 
 const numbersIn = (id) => textOf(find(id)).match(/\d+/g).map(Number);
 
-/** Sends the state changes that gesture handler's native side sends for a finger on a control. */
-export function finger(target) {
+/** What the native tap recognisers assume when a gesture does not say. */
+const TAP_DEFAULTS = { maxDurationMs: 500, maxDist: Infinity, shouldCancelWhenOutside: true };
+
+/** Sends what gesture handler's native side sends for a finger, by the control's own settings. */
+export function finger(target, spot = {}) {
   let node = typeof target === 'string' ? find(target) : target;
   while (node.type !== GestureDetector) node = node.parent;
-  const { handlerTag } = node.props.gesture;
-  const send = (oldState, state) =>
-    DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state });
-  const down = () => send(State.UNDETERMINED, State.BEGAN);
-  const up = () => {
-    send(State.BEGAN, State.ACTIVE);
-    send(State.ACTIVE, State.END);
-  };
+  const { handlerTag, config } = node.props.gesture;
+  const settings = { ...TAP_DEFAULTS, ...config };
+  let state = State.UNDETERMINED;
+  let timer;
+
+  function enter(next) {
+    const event = {
+      handlerTag,
+      oldState: state,
+      state: next,
+      absoluteX: spot.x,
+      absoluteY: spot.y,
+    };
+    DeviceEventEmitter.emit('onGestureHandlerStateChange', event);
+    state = next;
+  }
+  function end(...states) {
+    clearTimeout(timer);
+    if (state === State.BEGAN) states.forEach(enter);
+    state = State.UNDETERMINED;
+  }
+  function down() {
+    enter(State.BEGAN);
+    timer = setTimeout(() => end(State.FAILED), settings.maxDurationMs);
+  }
+  const up = () => end(State.ACTIVE, State.END);
+
   return {
     down,
     up,
-    slideOff: () => send(State.BEGAN, State.FAILED),
+    slide: (distance) => distance > settings.maxDist && end(State.FAILED),
+    slideOff: () => settings.shouldCancelWhenOutside && end(State.FAILED),
     tap: () => void [down(), up()],
   };
 }
@@ -57,19 +87,29 @@ export async function tap(target, thenMs = 450) {
   await wait(thenMs);
 }
 
-/** Starts the app. Starting it again on the same `texts` is a restart. */
-export async function launch(save, { texts = new Map(), medium = memoryMedium(texts) } = {}) {
-  if (save) for (const name of [SAVE, 'subtraction-spare']) texts.set(name, JSON.stringify(save));
-  render(<Root store={openSaveStore(openStorage(medium), Diagnostics)} />);
+/** Starts the app, on a disk that holds this save. Without one, it is a restart. */
+export async function launch(save) {
+  if (save) disk.start([[SAVE, Buffer.from(JSON.stringify(save))]]);
+  const App = provideApp();
+  render(<App />);
   await wait(0);
-  return { texts, saved: () => JSON.parse(texts.get(SAVE)) };
+  return { saved: () => JSON.parse(disk.text(SAVE)) };
 }
 
-export async function startGame(save, { tile = 'game-1', ...options } = {}) {
-  const phone = await launch(save, options);
+export async function startGame(save, { tile = 'game-1' } = {}) {
+  const phone = await launch(save);
   for (const id of ['player-tile', 'level-1', tile]) await tap(id);
+  await untilAsked();
   return phone;
 }
+
+/** Waits for an open pad, or for the end of the game. */
+export async function untilAsked() {
+  while (count('key-1') > 0 && find('key-1').props['aria-disabled']) await wait(100);
+}
+
+/** Android's Back button. */
+export const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
 export function passGate() {
   const [a, b] = numbersIn('gate-problem');
@@ -81,9 +121,18 @@ export function rightKey() {
   return `key-${a - b}`;
 }
 
-export const answerWrong = () => tap('key-10', 2050);
+async function answerWith(key) {
+  await untilAsked();
+  await tap(key(), 0);
+  await untilAsked();
+}
 
+export const answerRight = () => answerWith(rightKey);
+
+export const answerWrong = () => answerWith(() => 'key-10');
+
+/** Answers right until the Result screen has opened. */
 export async function finishGame() {
-  while (front() === 'play') await tap(rightKey(), 750);
+  while (front() === 'play') await answerRight();
   await wait(450);
 }

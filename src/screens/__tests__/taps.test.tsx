@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { aSave } from '@testing/records';
+import { TAP_SAVE, tapTable } from '@testing/tapTable';
 import {
-  answerWrong,
   count,
   find,
   finger,
   front,
   launch,
+  pressBack,
   rightKey,
   startGame,
   tap,
@@ -17,35 +19,62 @@ import {
 
 const together = (...moves) => act(async () => moves.forEach((move) => move()));
 
-test('a screen takes no tap for 300 ms, and Back tapped twice in one frame goes back once', async () => {
-  await launch(aSave());
-  await tap('player-tile', 300);
-  await tap('level-1');
-  expect(front()).toBe('levels');
+const nativeScreen = () => screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
 
-  await tap('level-1');
+/** Jest lays nothing out, so each control gets a spot of its own, and a row names what lies under it. */
+const spots = [];
+const spotOf = (id) => ({
+  x: 100 * (spots.includes(id) ? spots.indexOf(id) : spots.push(id) - 1),
+  y: 0,
+});
+
+const child = {
+  wait,
+  count,
+  front,
+  task: () => textOf(find('task')),
+  async press(id) {
+    const { down, up, slide, slideOff } = finger(id, spotOf(id));
+    await together(down);
+    return {
+      lift: () => together(up),
+      slide: (distance) => together(() => slide(distance)),
+      slideOnto: () => together(slideOff),
+      tapAgain: (nowThere) => together(finger(nowThere, spotOf(id)).tap),
+    };
+  },
+  // Nothing but a control listens, and this one is held until the test ends.
+  restOffKeys: () => together(finger('pause').down),
+  tapTwiceInAFrame: (id) => together(finger(id).tap, finger(id).tap),
+  isSunk: (id) =>
+    find(id).findAll(({ props }) => StyleSheet.flatten(props.style)?.transform).length > 0,
+  // iOS has no Back button. It would report a dismissal that it held back.
+  goBack: Platform.select({
+    android: pressBack,
+    ios: () =>
+      together(() =>
+        nativeScreen().props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
+      ),
+  }),
+};
+
+test.each(tapTable(expect))('%s', async (_, row) => {
+  const { saved } = await launch(TAP_SAVE);
+  for (const id of ['player-tile', 'level-1']) await tap(id);
+  await row({ ...child, saved });
+});
+
+test('the edge swipe is off in a game', async () => {
+  await startGame(aSave());
+  expect(nativeScreen().props.gestureEnabled).toBe(false);
+});
+
+test('Back tapped twice in one frame goes back once', async () => {
+  await launch(aSave());
+  for (const id of ['player-tile', 'level-1']) await tap(id);
   const back = finger('back');
   await together(back.tap, back.tap);
   expect(front()).toBe('levels');
-});
-
-test('two keys at once, or one key twice in a frame, make one mistake', async () => {
-  const { saved } = await startGame(aSave());
-  const [nine, ten] = [finger('key-9'), finger('key-10')];
-  await together(nine.down, ten.down, nine.up, ten.up, nine.tap);
-  await wait(2050);
-  expect(saved().mistakes).toMatchObject([{ wrongCount: 1 }]);
-});
-
-test('a press during feedback, or one that slides off its key, is ignored', async () => {
-  const { saved } = await startGame(aSave());
-  const ten = finger('key-10');
-  await tap(rightKey(), 100);
-  await together(ten.down);
-  await wait(1000);
-  await together(ten.up, ten.down, ten.slideOff);
-  await wait(300);
-  expect([count('feedback-wrong'), saved().mistakes]).toEqual([0, []]);
 });
 
 test.each(['accessibilityTap', 'click'])("a screen reader's %s answers", async (event) => {
@@ -53,29 +82,4 @@ test.each(['accessibilityTap', 'click'])("a screen reader's %s answers", async (
   fireEvent(find(rightKey()), event);
   expect(count('feedback-right')).toBe(1);
   expect(find('key-1')).toBeDisabled();
-});
-
-test("the system's Back opens the pause with the run intact, and a quit keeps only the mistake", async () => {
-  const { saved } = await startGame(aSave());
-  await answerWrong();
-  const task = textOf(find('task'));
-  const nativeScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
-  const [{ navigation }] = screen.UNSAFE_root.findAll(
-    ({ props }) => props.route?.name === 'Play' && props.navigation,
-  ).map(({ props }) => props);
-
-  // Android's button dispatches goBack, and iOS reports a dismissal that it held back.
-  const swipe = () =>
-    nativeScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
-  for (const leave of [navigation.goBack, swipe]) {
-    await together(leave);
-    await wait(450);
-    await tap('resume');
-    expect(textOf(find('task'))).toBe(task);
-  }
-
-  await tap('pause');
-  await tap('quit');
-  expect(front()).toBe('games');
-  expect(saved()).toMatchObject({ results: [], mistakes: [{ wrongCount: 1 }] });
 });
