@@ -1,133 +1,150 @@
-const { aSave } = require('../testing/records');
+const { TAP_SAVE, tapTable } = require('../testing/tapTable');
 const { expect, test } = require('./app');
+const { stopClock } = require('./stoppedClock');
 
-const mistakes = async (app) => (await app.saved()).mistakes;
+let wait;
 
-/**
- * Taps one spot twice. It is done inside the page, so that a busy machine cannot stretch the gap.
- * With no gap, both taps come before the next frame.
- */
-const doubleTap = async (app, id, gap) => {
-  await app.ready(id);
-  await app.page.evaluate(
-    async ([{ x, y }, gap]) => {
-      const tap = () => {
-        const target = document.elementFromPoint(x, y);
-        for (const type of ['pointerdown', 'pointerup']) {
-          target.dispatchEvent(new PointerEvent(type, { bubbles: true, pointerType: 'touch' }));
+test.beforeEach(async ({ app, page }) => {
+  await page.clock.install();
+  await app.open(TAP_SAVE);
+  await app.openLevel(1);
+  await app.ready('game-8');
+  wait = await stopClock(page);
+});
+
+/** The tap table's child, with real fingers on the page. */
+async function childOn(app) {
+  const fingers = await app.fingers();
+  let lastId = 0;
+
+  async function pressAt(point) {
+    const id = ++lastId;
+    await fingers.down(id, point);
+    await wait(0);
+    return {
+      lift: () => fingers.up(id).then(() => wait(0)),
+      async slide(distance) {
+        for (const part of [0.3, 0.6, 1]) {
+          await fingers.move(id, { x: point.x, y: point.y + part * distance });
         }
-      };
-      const wait = gap && new Promise((resolve) => setTimeout(resolve, gap));
-      tap();
-      if (wait) await wait;
-      tap();
-    },
-    [await app.centreOf(id), gap],
-  );
-};
+      },
+      slideOnto: async (other) => fingers.move(id, await app.centreOf(other)),
+      tapAgain: async () => (await pressAt(point)).lift(),
+    };
+  }
 
-for (const gap of [0, 120, 300]) {
-  test(`a double tap ${gap} ms apart opens one screen`, async ({ app }) => {
-    await app.open(aSave());
-    await app.downloaded();
-    for (const [id, then] of [
-      ['player-tile', 'level-1'],
-      ['level-1', 'game-1'],
-      ['game-1', 'pause'],
-      ['pause', 'resume'],
-      ['resume', 'pause'],
-      ['pause', 'quit'],
-      ['quit', 'game-1'],
-      ['back', 'level-1'],
-    ]) {
-      await doubleTap(app, id, gap);
-      await app.ready(then);
-    }
-    expect(await app.saved()).toEqual(aSave());
-  });
+  return {
+    wait,
+    saved: app.saved,
+    count: (id) => app.el(id).count(),
+    task: () => app.el('task').textContent(),
+    front: async () =>
+      (await app.el(/^screen-/).getAttribute('data-testid')).replace('screen-', ''),
+    async press(id) {
+      // The very middle of game 8 lies between two keys.
+      const { x, y } = await app.centreOf(id);
+      return pressAt({ x: x - 15, y });
+    },
+    restOffKeys: () => pressAt({ x: 30, y: 150 }),
+    tapTwiceInAFrame: (id) =>
+      app.el(id).evaluate((key) => {
+        for (const type of ['pointerdown', 'pointerup', 'pointerdown', 'pointerup']) {
+          key.dispatchEvent(new PointerEvent(type, { bubbles: true, pointerType: 'touch' }));
+        }
+      }),
+    isSunk: (id) =>
+      app.el(id).evaluate((key) => getComputedStyle(key.lastChild).transform !== 'none'),
+    async goBack() {
+      await app.page.evaluate(() => history.back());
+      await expect(app.el('resume')).toBeVisible();
+    },
+  };
 }
 
-test.describe('in a game', () => {
-  let fingers, question;
+for (const [name, row] of tapTable(expect)) {
+  test(name, async ({ app }) => row(await childOn(app)));
+}
+
+test.describe('without a finger', () => {
+  let question, answer;
   test.beforeEach(async ({ app }) => {
-    await app.start(aSave());
-    fingers = await app.fingers();
+    await app.tap('game-8');
+    await wait(1000);
     question = await app.question();
+    answer = question.a - question.b;
   });
-  const answered = (app) => expect(app.el('progress')).toHaveAttribute('aria-valuenow', '20');
-  const unanswered = async (app) => {
-    await app.page.waitForTimeout(300);
-    expect(await app.question()).toEqual(question);
-    expect(await mistakes(app)).toEqual([]);
-  };
+  const answered = (app) => expect(app.el('feedback-right')).toBeVisible();
+  const mistakes = (app) => wait(300).then(async () => (await app.saved()).mistakes);
 
-  test('the keys work while a thumb rests on the screen', async ({ app }) => {
-    await fingers.down(0, { x: 30, y: 150 });
-    await fingers.down(1, await app.centreOf(question.right));
-    await fingers.up(1);
-    await answered(app);
-  });
-
-  test('a slide of 20 px within a key counts, on release', async ({ app }) => {
-    const { x, y } = await app.centreOf(question.right);
-    await fingers.down(0, { x, y: y - 10 });
-    for (const step of [-4, 3, 10]) await fingers.move(0, { x, y: y + step });
-    await unanswered(app);
-    await fingers.up(0);
-    await answered(app);
-  });
-
-  test('a slide from one key to another counts for neither', async ({ app }) => {
-    await fingers.down(0, await app.centreOf('key-9'));
-    await fingers.move(0, await app.centreOf('key-10'));
-    await fingers.up(0);
-    await unanswered(app);
-  });
-
-  test('two keys at once give one answer, however late the second is let go', async ({ app }) => {
-    await fingers.down(0, await app.centreOf(question.right));
-    await fingers.down(1, await app.centreOf('key-10'));
-    await fingers.up(0);
-    await answered(app);
-    question = await app.question();
-    await fingers.up(1);
-    await unanswered(app);
-  });
-
-  test('two taps in one frame make one mistake', async ({ app }) => {
-    await doubleTap(app, 'key-10', 0);
-    await expect(app.el('feedback-wrong')).toBeVisible();
-    await app.question();
-    expect(await mistakes(app)).toMatchObject([{ wrongCount: 1 }]);
-  });
-
-  test('a press during feedback that ends on the next task is ignored', async ({ app }) => {
-    const key = await app.centreOf('key-10');
-    await app.answer(false);
-    await fingers.down(0, key);
-    const next = await app.question();
-    await fingers.up(0);
-    await app.page.waitForTimeout(300);
-    expect(await app.question()).toEqual(next);
-    expect(await mistakes(app)).toHaveLength(1);
-  });
-
-  test('a keyboard answers once per press and keeps its place', async ({ app, page }) => {
+  test('Enter answers once per press, and the focus keeps its place', async ({ app, page }) => {
     await app.el(question.right).focus();
+    await page.keyboard.down('Enter');
     await page.keyboard.press('Enter');
     await answered(app);
-    await app.question();
+    await wait(1500);
     await expect(app.el(question.right)).toBeFocused();
     expect(await mistakes(app)).toEqual([]);
   });
 
-  test('a mouse answers', async ({ app }) => {
-    await app.el(question.right).click();
+  for (const row of ['Digit', 'Numpad']) {
+    test(`${row} keys answer, and 0 stands for 10`, async ({ app, page }) => {
+      await page.keyboard.press(`${row}${answer}`);
+      await answered(app);
+      await wait(1500);
+      await page.keyboard.press(`${row}0`);
+      await expect(app.el('key-10').getByTestId('feedback-wrong')).toBeVisible();
+    });
+  }
+
+  test('a number key follows the rules of a tap, and a shortcut is no answer', async ({
+    app,
+    page,
+  }) => {
+    const { keyboard } = page;
+    await keyboard.press('Control+Digit0');
+    await keyboard.down('Digit9');
+    await wait(1000);
+    // A key that is held repeats.
+    await keyboard.down('Digit9');
+    await wait(600);
+    await keyboard.up('Digit9');
+
+    await keyboard.press(`Digit${answer}`);
     await answered(app);
+    for (let turn = 0; turn < 5; turn++) {
+      await wait(500);
+      await keyboard.press(`Digit${answer}`);
+    }
+    await app.tap('pause');
+    await keyboard.press('Digit9');
+    expect(await mistakes(app)).toEqual([]);
+    await expect(app.el('segment-done')).toHaveCount(1);
   });
 
-  test("a screen reader's click answers", async ({ app }) => {
+  for (const button of ['left', 'right']) {
+    test(`a ${button} click answers`, async ({ app }) => {
+      await app.el(question.right).click({ button });
+      await answered(app);
+    });
+  }
+
+  test("no menu opens anywhere on a child's screen", async ({ app, page }) => {
+    await page.evaluate(() => {
+      window.menus = [];
+      addEventListener('contextmenu', (event) => window.menus.push(!event.defaultPrevented));
+    });
+    for (const id of ['task', 'animal-staying', 'progress', 'key-10']) {
+      const { x, y } = await app.centreOf(id);
+      await page.mouse.click(x, y, { button: 'right' });
+    }
+    expect(await page.evaluate(() => window.menus)).toEqual([false, false, false, false]);
+  });
+
+  test("a screen reader's click answers, and the outcome is spoken", async ({ app, page }) => {
+    const words = `${question.a} minus ${question.b}`;
+    await expect(page.locator('[aria-live]')).toHaveText(words);
     await app.el(question.right).evaluate((key) => key.click());
     await answered(app);
+    await expect(page.locator('[aria-live]')).toHaveText(`Right. ${words} is ${answer}.`);
   });
 });

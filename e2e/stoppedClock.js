@@ -1,0 +1,27 @@
+const STEP_MS = 50;
+
+/** Runs in the page. React works between messages, which no clock holds up. */
+async function letReactWork() {
+  const { port1, port2 } = new MessageChannel();
+  for (let turn = 0; turn < 4; turn++) {
+    await new Promise((resolve) => {
+      port1.onmessage = resolve;
+      port2.postMessage(null);
+    });
+  }
+}
+
+/**
+ * Stops the clock of a page that was opened after `page.clock.install()`. Returns how to move it on.
+ * Keyframe animations keep to real time.
+ */
+exports.stopClock = async (page) => {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  return async function wait(ms) {
+    await page.evaluate(letReactWork);
+    for (let left = ms; left > 0; left -= STEP_MS) {
+      await page.clock.runFor(Math.min(left, STEP_MS));
+      await page.evaluate(letReactWork);
+    }
+  };
+};
