@@ -32,7 +32,7 @@ export function openCopies(medium: Medium) {
 
   function inspectSnapshots(): Copy[] {
     try {
-      return snapshots.oldestFirst().map(inspect);
+      return snapshots.namesOldestFirst().map(inspect);
     } catch {
       return [{ kind: 'unreadable' }];
     }
@@ -78,11 +78,12 @@ export function openCopies(medium: Medium) {
     snapshots.update(text);
   }
 
-  /** Makes the main copy whole again, or throws. The better copy takes its place meanwhile. */
+  /** Makes the main copy whole again, or throws. The copy that holds more is written last. */
   function restore(records: Records, { unrecovered, spareHoldsMore }: Repair) {
     const text = formatSave(records);
     unrecovered.forEach(keptAside.keep);
-    if (spareHoldsMore) {
+    if (spareHoldsMore && !tryTo(() => medium.write(MAIN, text))) {
+      // With no room for both, the spare becomes the main copy.
       medium.remove(MAIN);
       medium.rename(SPARE, MAIN);
     }

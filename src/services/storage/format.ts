@@ -19,9 +19,21 @@ export interface DamagedCopy {
   found: readonly unknown[];
 }
 
-/** The text is all ASCII, so that a cut cannot fall inside a character. */
 export const formatSave = ({ players, results, mistakes }: Records): string =>
-  JSON.stringify({ version: VERSION, players, results, mistakes }).replace(
+  `{"version":${VERSION},"players":${formatList(players)},"results":${formatList(results)},"mistakes":${formatList(mistakes)}}`;
+
+/** Most changes touch one list, and formatting the others again would be most of their cost. */
+const formatted = new WeakMap<readonly object[], string>();
+
+function formatList(list: readonly object[]): string {
+  const text = formatted.get(list) ?? toAscii(JSON.stringify(list));
+  formatted.set(list, text);
+  return text;
+}
+
+/** So that a cut cannot fall inside a character. */
+const toAscii = (json: string) =>
+  json.replace(
     /[\u0080-\uffff]/g,
     (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );

@@ -11,7 +11,13 @@ interface Stamp {
   takenAt: number;
 }
 
-type Stamps = Map<string, Stamp | undefined>;
+/** A snapshot that is missing or incomplete has no stamp. */
+interface Slot {
+  name: string;
+  stamp: Stamp | undefined;
+}
+
+const oldestFirst = (a: Slot, b: Slot) => (a.stamp?.turn ?? -1) - (b.stamp?.turn ?? -1);
 
 /** The stamp ends the text, so a snapshot is seen to be complete without parsing all of it. */
 const stamped = (save: string, { turn, takenAt }: Stamp) =>
@@ -36,50 +42,40 @@ function isDue({ takenAt }: Stamp) {
  */
 export function openSnapshots(medium: Medium) {
   const names = medium.atomic ? [] : NAMES;
-  /** Each complete snapshot's stamp, once read. No one else writes a phone's files. */
-  let known: Stamps | undefined;
+  /** Once read, they stay true: no one else writes a phone's files. */
+  let known: Slot[] | undefined;
 
-  function readStamps(): Stamps {
-    return new Map(names.map((name) => [name, stampOf(medium.read(name))]));
-  }
+  const readSlots = (): Slot[] =>
+    names.map((name) => ({ name, stamp: stampOf(medium.read(name)) }));
 
-  /** Those that are missing or incomplete come before the oldest. */
-  function oldestFirst(stamps: Stamps) {
-    const turnOf = (name: string) => stamps.get(name)?.turn ?? -1;
-    return [...names].sort((a, b) => turnOf(a) - turnOf(b));
-  }
-
-  function take(save: string, stamps: Stamps) {
-    const complete = oldestFirst(stamps).filter((name) => stamps.get(name));
-    const [oldest, ...newer] = complete;
-    const newest = stamps.get(complete.at(-1) ?? '');
-    const stamp = { turn: (newest?.turn ?? 0) + 1, takenAt: Date.now() };
-    function write(name: string) {
-      const written = tryTo(() => medium.write(name, stamped(save, stamp)));
-      stamps.set(name, written ? stamp : undefined);
-      return written;
-    }
-
-    let filledAny = false;
-    for (const name of names) {
-      if (!complete.includes(name) && write(name)) filledAny = true;
-    }
+  function writeNext(slots: Slot[], save: string) {
+    slots.sort(oldestFirst);
+    const newest = slots.at(-1)?.stamp;
+    const candidates = slots.filter(({ stamp }) => !stamp);
+    const complete = slots.filter(({ stamp }) => stamp);
     // On a disk too full for a second snapshot, the only one stays at rest.
-    if (!filledAny && oldest && newer.length > 0 && newest && isDue(newest)) write(oldest);
+    if (newest && isDue(newest) && complete.length > 1) candidates.push(...complete.slice(0, 1));
+
+    const stamp = { turn: (newest?.turn ?? 0) + 1, takenAt: Date.now() };
+    for (const slot of candidates) {
+      const written = tryTo(() => medium.write(slot.name, stamped(save, stamp)));
+      slot.stamp = written ? stamp : undefined;
+      if (written) return;
+    }
   }
 
-  /** Writes every snapshot that is not complete, or else the oldest if its turn has come. */
+  /** Writes one snapshot at most: an incomplete one, or else the oldest if its turn has come. */
   function update(save: string) {
-    tryTo(() => take(save, (known ??= readStamps())));
+    tryTo(() => writeNext((known ??= readSlots()), save));
   }
 
   return {
     update,
 
-    /** Updates after a fresh look at the files. */
+    /** Looks at the files afresh, and makes them all complete. */
     mend(save: string) {
       known = undefined;
-      update(save);
+      names.forEach(() => update(save));
     },
 
     /** Makes a first snapshot of a copy that is at rest already, as one written now would not be. */
@@ -88,7 +84,10 @@ export function openSnapshots(medium: Medium) {
       if (first && !names.some(medium.has)) medium.rename(name, first);
     },
 
-    oldestFirst: () => oldestFirst(readStamps()),
+    namesOldestFirst: () =>
+      readSlots()
+        .sort(oldestFirst)
+        .map(({ name }) => name),
 
     erase() {
       known = undefined;

@@ -51,14 +51,16 @@ function classroom() {
   disk.now += DAY;
   let misses = 0;
   let worstLoss = 0;
+  const miss = () => storage.upsertMistake(aMistake({ wrongCount: ++misses }));
 
   return {
+    miss,
     restart: () => void ({ storage } = start()),
     /** Plays on, and tries a power cut after every change. */
     play(duration) {
       for (let played = 0; played < duration; played += STEP) {
         disk.now += STEP;
-        storage.upsertMistake(aMistake({ wrongCount: ++misses }));
+        miss();
         for (const loaded of afterPowerCuts()) {
           expect(loaded).toMatchObject({ players, results: [{ playerId: 'yuki' }] });
           worstLoss = Math.max(worstLoss, (misses - (loaded.mistakes[0]?.wrongCount ?? 0)) * STEP);
@@ -75,9 +77,9 @@ function classroom() {
   };
 }
 
-/** In minutes of play. The change that brought a snapshot's turn is itself one step. */
+/** In minutes of play. */
 const expectWorstLoss = (room, minutes) =>
-  expect(room.worstLoss()).toBeLessThanOrEqual(minutes * MINUTE + STEP);
+  expect(room.worstLoss()).toBeLessThanOrEqual(minutes * MINUTE);
 
 test('in a long sitting, a power cut costs at most five minutes of play', () => {
   const room = classroom();
@@ -102,6 +104,33 @@ test('with the app restarted after every change, it costs no more', () => {
     room.play(STEP);
   }
   expectWorstLoss(room, 5);
+});
+
+test('on a disk with room for only two snapshots, it costs no more', () => {
+  const { write } = deviceMedium;
+  const snapshots = (except) =>
+    [...disk.files.keys()].filter((name) => /snapshot/.test(name) && name !== except);
+  jest.spyOn(deviceMedium, 'write').mockImplementation((name, text) => {
+    if (/snapshot/.test(name) && snapshots(`${name}.json`).length >= 2) throw new Error('Full');
+    write(name, text);
+  });
+  const room = classroom();
+  room.play(20 * MINUTE);
+  expect(snapshots()).toHaveLength(2);
+  expectWorstLoss(room, 5);
+});
+
+test('cut off or gone from the disk mid-game, every file is written back from memory', () => {
+  const room = classroom();
+  room.play(MINUTE);
+  for (const ruin of [
+    (name) => disk.files.set(name, Buffer.from('{')),
+    (name) => disk.files.delete(name),
+  ]) {
+    [...disk.files.keys()].forEach(ruin);
+    room.miss();
+  }
+  expect(start().loaded).toMatchObject({ players: [{}, {}, {}], mistakes: [{ wrongCount: 8 }] });
 });
 
 test('a second power cut soon after the first takes no player', () => {

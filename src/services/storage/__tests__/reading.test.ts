@@ -157,7 +157,8 @@ describe('a cut-off save', () => {
     Object.values(records)
       .flat()
       .map((record) => {
-        const part = formatSave({ players: [record] }).slice('{"version":1,"players":['.length, -2);
+        const alone = formatSave({ ...NO_RECORDS, players: [record] });
+        const part = alone.slice(alone.indexOf('[') + 1, alone.lastIndexOf('],"results"'));
         return [record, { start: text.indexOf(part), end: text.indexOf(part) + part.length }];
       }),
   );
