@@ -1,10 +1,15 @@
 const { readFileSync } = require('node:fs');
 const { aPlayer, aResult, aSave, passedGames } = require('../testing/records');
-const { drive, expect, SAVE_KEY, test } = require('./app');
+const { drive, expect, SAVE_KEY, test: base } = require('./app');
 const { delayOtherTabs, failWrites, fillStorage } = require('./faults');
 const FIRST_RELEASE = require('./fixtures/device-v1.json');
 
 const SPARE_KEY = 'subtraction-spare';
+
+const test = base.extend({
+  /** The app in a second tab. */
+  other: async ({ context, site }, provide) => provide(drive(await context.newPage(), site.url)),
+});
 
 const mila = aPlayer({ tasksPerGame: 3 });
 const short = aSave({ players: [mila] });
@@ -182,9 +187,8 @@ test('a save from a newer version is left untouched, and the adult is told', asy
   expect(await app.stored()).toEqual({ [SAVE_KEY]: newer });
 });
 
-test("two tabs keep each other's progress", async ({ app, context, site }) => {
+test("two tabs keep each other's progress", async ({ app, other }) => {
   await app.start(short);
-  const other = drive(await context.newPage(), site.url);
   await other.start();
   await other.finish();
   await app.finish((_, asked) => asked.length === 0);
@@ -194,16 +198,11 @@ test("two tabs keep each other's progress", async ({ app, context, site }) => {
   });
 });
 
-test('two open tabs repair a damaged save, and then stop writing', async ({
-  app,
-  context,
-  site,
-}) => {
-  await context.addInitScript(() =>
+test('two open tabs repair a damaged save, and then stop writing', async ({ app, other }) => {
+  await app.page.addInitScript(() =>
     addEventListener('storage', () => (window.heardAt = Date.now())),
   );
   await app.open(short);
-  const other = drive(await context.newPage(), site.url);
   await other.open();
   const whole = await app.stored();
   await other.open('{');
@@ -213,11 +212,9 @@ test('two open tabs repair a damaged save, and then stop writing', async ({
 
 test('a game whose player is deleted in another tab returns to the picker', async ({
   app,
-  context,
-  site,
+  other,
 }) => {
   await app.start(short);
-  const other = drive(await context.newPage(), site.url);
   await other.open();
   await other.manage();
   await other.tap('delete-player');
@@ -229,14 +226,12 @@ test('a game whose player is deleted in another tab returns to the picker', asyn
 test('Save in an editor whose player another tab deleted closes it, and adds no one', async ({
   app,
   page,
-  context,
-  site,
+  other,
 }) => {
   await delayOtherTabs(page);
   await app.open(aSave({ players: [mila, aPlayer({ id: 'omar', name: 'Omar' })] }));
   await app.manage();
   await app.tap('edit-player');
-  const other = drive(await context.newPage(), site.url);
   await other.open();
   await other.manage();
   await other.tap('delete-player');
@@ -252,12 +247,10 @@ test('Save in an editor whose player another tab deleted closes it, and adds no 
 test('a run of game 72 that ends after a reset in another tab stores nothing', async ({
   app,
   page,
-  context,
-  site,
+  other,
 }) => {
   await delayOtherTabs(page);
   await app.start(aSave({ players: [mila], results: passedGames(71) }), 8, 'game-9');
-  const other = drive(await context.newPage(), site.url);
   await other.open();
   await other.manage();
   await other.tap('edit-player');

@@ -1,6 +1,6 @@
 import { localDiagnostics } from '@/services/diagnostics/events';
 import { openSaveStore } from '@/state/saveStore';
-import { disk } from '@testing/fakeFileSystem';
+import { disk, File, Paths } from '@testing/fakeFileSystem';
 import { aMistake, aPlayer, aResult, aSave } from '@testing/records';
 import { NO_RECORDS, openStorage } from '..';
 import { deviceMedium } from '../deviceMedium';
@@ -215,6 +215,16 @@ test('files that cannot be seen are not taken for a fresh install', () => {
   expect(open().loadAll()).toMatchObject(CLASS);
   disk.start(SAVED, { at: 0, kind: 'kill' });
   expect(open().loadAll().blocked).toBe('unreadable');
+});
+
+test('a directory that lists as empty but takes writes is not written over', () => {
+  disk.start(SAVED);
+  jest.spyOn(File.prototype, 'exists', 'get').mockReturnValue(false);
+  jest.spyOn(Paths.document, 'list').mockReturnValue([]);
+  const saved = openSaveStore(open(), localDiagnostics([])).addPlayer(omar);
+  jest.restoreAllMocks();
+  expect(saved).toBe(false);
+  checkRestart(disk.files, [CLASS]);
 });
 
 test('a start that cannot see the files, for any stretch of time, writes over none', () => {
