@@ -9,7 +9,7 @@ export const { device } = global;
 const SAVE = 'subtraction-save.json';
 
 const register = jest.spyOn(AppRegistry, 'registerComponent');
-require('../../../index');
+jest.requireActual('../../../index');
 const [, provideApp] = register.mock.calls.findLast(([name]) => name === 'main');
 
 beforeEach(() => {
