@@ -1,9 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '@/components/Buttons';
-import { ErrorBadge } from '@/components/ErrorBadge';
-import { palette, space, tones } from '@/constants/theme';
+import { palette } from '@/constants/theme';
 import { Diagnostics } from '@/services/diagnostics';
+import { Recovery } from './Recovery';
 
 /** After a crash, shows the error icon and a button that starts afresh from the picker. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -19,13 +18,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     if (!this.state.crashed) return this.props.children;
     return (
       <View testID="screen-crash" style={styles.screen}>
-        <ErrorBadge size={72} />
-        <RoundButton
+        <Recovery
           testID="back"
           label="Back to the players"
           icon="home"
-          size={112}
-          tone={tones.green}
           onPress={() => this.setState({ crashed: false })}
         />
       </View>
@@ -33,12 +29,4 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   }
 }
 
-const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xl,
-    backgroundColor: palette.canvas,
-  },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: palette.canvas } });

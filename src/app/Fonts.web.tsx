@@ -4,17 +4,17 @@ import { ICON_FONT, IconFontFailedContext } from '@/components/Icon';
 import { Diagnostics } from '@/services/diagnostics';
 import { TEXT_FONTS } from './textFonts';
 
-// Asked for before the first render, so that they download while it runs.
-const iconFont = loadAsync(ICON_FONT);
-const textFonts = loadAsync(TEXT_FONTS);
-
-Promise.all([iconFont, textFonts]).catch(() => Diagnostics.report('asset', { reason: 'font' }));
-
 /** Does not wait for the fonts, as a browser redraws text when its font arrives. */
 export function Fonts({ children }: { children: ReactNode }) {
-  const [failed, setFailed] = useState(false);
+  // An effect would ask for them only after the picker has rendered, and not while it does.
+  const [loading] = useState(() => ({ icons: loadAsync(ICON_FONT), text: loadAsync(TEXT_FONTS) }));
+  const [iconsFailed, setIconsFailed] = useState(false);
+
   useEffect(() => {
-    iconFont.catch(() => setFailed(true));
-  }, []);
-  return <IconFontFailedContext value={failed}>{children}</IconFontFailedContext>;
+    const { icons, text } = loading;
+    icons.catch(() => setIconsFailed(true));
+    Promise.all([icons, text]).catch(() => Diagnostics.report('asset', { reason: 'font' }));
+  }, [loading]);
+
+  return <IconFontFailedContext value={iconsFailed}>{children}</IconFontFailedContext>;
 }

@@ -1,12 +1,11 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Back } from '@/components/Back';
-import { RoundButton } from '@/components/Buttons';
-import { ErrorBadge } from '@/components/ErrorBadge';
 import { Screen } from '@/components/Screen';
-import { palette, space, tones } from '@/constants/theme';
+import { palette } from '@/constants/theme';
 import type { ScreenProps } from '@/types/routes';
+import { Recovery } from '../Recovery';
 import { reloadPage, wasReloaded } from './reload';
 
 const PATIENCE_MS = 8000;
@@ -45,27 +44,23 @@ export function WaitingScreen({ navigation, route, arrived, download }: Props) {
 
   return (
     <Screen testID="screen-waiting" lead={<Back />}>
-      <View style={styles.centre}>
-        {phase === 'stuck' ? (
-          <>
-            <ErrorBadge size={72} />
-            <RoundButton
-              testID="retry"
-              label="Try again"
-              icon="retry"
-              size={112}
-              tone={tones.green}
-              onPress={() => setPhase('reloading')}
-            />
-          </>
-        ) : (
-          <ActivityIndicator aria-label="Loading" size="large" color={palette.softInk} />
-        )}
-      </View>
+      {phase === 'stuck' ? (
+        <Recovery
+          testID="retry"
+          label="Try again"
+          icon="retry"
+          onPress={() => setPhase('reloading')}
+        />
+      ) : (
+        <ActivityIndicator
+          aria-label="Loading"
+          size="large"
+          color={palette.softInk}
+          style={styles.fill}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });
