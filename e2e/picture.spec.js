@@ -50,7 +50,7 @@ test('after a beat the last b walk off one at a time, and each leaves an empty p
   await expect(app.el('animal-staying')).toHaveCount(a - b);
   await seek(app, 0);
   const places = await seenIn(app, 'animal-leaving');
-  expect([places.length, await seenIn(app, 'place-empty')]).toEqual([b, []]);
+  expect([places.length, (await seenIn(app, 'place-cover')).length]).toEqual([b, b]);
 
   const beat = a === 10 ? 1500 : 1412;
   for (let gone = 0; gone <= b; gone++) {
@@ -62,7 +62,7 @@ test('after a beat the last b walk off one at a time, and each leaves an empty p
   }
 
   await seek(app, 6000);
-  expect(await seenIn(app, 'animal-leaving')).toEqual([]);
+  expect(await seenIn(app, /animal-leaving|place-cover/)).toEqual([]);
   expect(await seenIn(app, 'place-empty')).toHaveLength(b);
   const colour = (id, part, property) =>
     part(app.el(id).first()).evaluate(
@@ -81,7 +81,7 @@ test('with reduced motion they fade where they stand', async ({ app, page }) => 
   const place = await app.el('animal-leaving').first().boundingBox();
   await seek(app, 4000);
   expect(await app.el('animal-leaving').first().boundingBox()).toEqual(place);
-  expect(await seenIn(app, 'animal-leaving')).toEqual([]);
+  expect(await seenIn(app, /animal-leaving|place-cover/)).toEqual([]);
   expect(await seenIn(app, 'place-empty')).toHaveLength(b);
 });
 
@@ -99,12 +99,12 @@ for (const kind of ['right', 'wrong']) {
         [...document.querySelectorAll(`[data-testid=${id}]`)].filter((one) =>
           one.checkVisibility({ opacityProperty: true }),
         );
-      const counts = ['animal-staying', 'animal-leaving', 'place-empty'].map(
+      const counts = ['animal-staying', 'animal-leaving', 'place-cover', 'place-empty'].map(
         (id) => shown(id).length,
       );
       return [shown('task')[0].textContent, ...counts];
     });
-    expect(frame).toEqual([`${a} − ${b} = ${a - b}`, a - b, 0, b]);
+    expect(frame).toEqual([`${a} − ${b} = ${a - b}`, a - b, 0, 0, b]);
   });
 }
 

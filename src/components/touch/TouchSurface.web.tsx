@@ -28,9 +28,11 @@ export function TouchSurface({ disabled, focusable, ...listener }: SurfaceProps)
   // keyboard's focus.
   useLayoutEffect(() => {
     element.current?.setAttribute('tabindex', focusable ? '0' : '-1');
+  }, [focusable]);
+  useLayoutEffect(() => {
     if (disabled) element.current?.setAttribute('aria-disabled', 'true');
     else element.current?.removeAttribute('aria-disabled');
-  }, [disabled, focusable]);
+  }, [disabled]);
 
   return <Listener ref={element} {...listener} />;
 }

@@ -1,18 +1,14 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fadeIn, Motion } from '@/components/Motion';
 import { Picture } from '@/components/Picture';
 import { palette, radius } from '@/constants/theme';
 import type { Avatar } from '@/types/records';
 import type { PlayLayout } from '../hooks/usePlayLayout';
-import { departureMs, difference, span, type Feedback, type Question, type Task } from '../rules';
+import { difference, span, type Feedback, type Question, type Task } from '../rules';
 import { Count } from './Count';
 import { EmptyPlace } from './EmptyPlace';
 import { arrangeHerd, type Herd } from './herd';
-import { Walker } from './Walker';
-
-/** A place shows once its animal has stepped out of it. */
-const STEP_OUT_MS = 300;
+import { Walk } from './Walk';
 
 interface Props {
   question: Question;
@@ -21,7 +17,10 @@ interface Props {
   layout: PlayLayout;
 }
 
-/** `a` animals in fixed places, of which the last `b` walk off. An answer ends the walk. */
+/**
+ * `a` animals in fixed places, of which the last `b` walk off. The walk plays over the finished
+ * picture, so an answer has only to take it away.
+ */
 export const CountingRow = memo(function CountingRow({
   question,
   feedback,
@@ -30,9 +29,8 @@ export const CountingRow = memo(function CountingRow({
 }: Props) {
   const { task, turn } = question;
   const herd = useMemo(() => arrangeHerd(task.minuend, layout), [task, layout]);
-  // The count has a lead-in, so it need not hold up the frame that shows the miss.
-  const missed = feedback?.kind === 'wrong';
-  const counting = useDeferredValue(missed) && missed;
+  // Clearing the walk away and laying out the count wait for the frame that shows the answer.
+  const afterFirstFrame = useDeferredValue(feedback) && feedback;
 
   return (
     <View
@@ -41,68 +39,40 @@ export const CountingRow = memo(function CountingRow({
       aria-label={`${task.minuend} animals, and ${task.subtrahend} walking away`}
       style={[styles.meadow, { height: layout.meadowHeight }]}
     >
-      <Stayers task={task} herd={herd} animal={animal} />
-      {feedback ? (
-        <EmptyPlaces task={task} herd={herd} />
-      ) : (
-        <Walk key={turn} task={task} herd={herd} animal={animal} />
-      )}
-      {counting && <Count task={task} herd={herd} />}
+      <FinishedPicture task={task} herd={herd} animal={animal} />
+      <View style={[StyleSheet.absoluteFill, feedback && styles.unseen]}>
+        {!afterFirstFrame && <Walk key={turn} task={task} herd={herd} animal={animal} />}
+      </View>
+      {afterFirstFrame?.kind === 'wrong' && <Count task={task} herd={herd} />}
     </View>
   );
 });
 
-interface PartProps {
+const FinishedPicture = memo(function FinishedPicture(props: {
   task: Task;
   herd: Herd;
   animal: Avatar;
-}
-
-/** The places that empty, in the order that they do: from the last, so that nobody overtakes. */
-const leaversOf = (task: Task) => span(difference(task), task.minuend - 1).reverse();
-
-const Stayers = memo(function Stayers({ task, herd, animal }: PartProps) {
+}) {
+  const { task, herd, animal } = props;
   return (
     <>
       <View style={[styles.grass, { top: herd.horizon }]} />
-      {span(0, difference(task) - 1).map((index) => (
-        <View key={index} testID="animal-staying" style={[styles.place, herd.placeOf(index)]}>
-          <Picture name={animal} size={herd.size} />
-        </View>
-      ))}
+      {span(0, task.minuend - 1).map((index) =>
+        index < difference(task) ? (
+          <View key={index} testID="animal-staying" style={[styles.place, herd.placeOf(index)]}>
+            <Picture name={animal} size={herd.size} />
+          </View>
+        ) : (
+          <EmptyPlace key={index} size={herd.size} {...herd.placeOf(index)} />
+        ),
+      )}
     </>
   );
-});
-
-function Walk({ task, herd, animal }: PartProps) {
-  const leavers = leaversOf(task).map((index, turn) => ({
-    style: [styles.place, herd.placeOf(index)],
-    delay: departureMs(task, turn),
-  }));
-  return (
-    <>
-      {leavers.map(({ style, delay }) => (
-        <Motion key={delay} effect={fadeIn} delay={delay + STEP_OUT_MS} style={style}>
-          <EmptyPlace size={herd.size} />
-        </Motion>
-      ))}
-      {leavers.map((leaver) => (
-        <Walker key={leaver.delay} animal={animal} size={herd.size} {...leaver} />
-      ))}
-    </>
-  );
-}
-
-const EmptyPlaces = memo(function EmptyPlaces({ task, herd }: Omit<PartProps, 'animal'>) {
-  return leaversOf(task).map((index) => (
-    <View key={index} style={[styles.place, herd.placeOf(index)]}>
-      <EmptyPlace size={herd.size} />
-    </View>
-  ));
 });
 
 const styles = StyleSheet.create({
   meadow: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: palette.sky },
   grass: { ...StyleSheet.absoluteFillObject, backgroundColor: palette.grass },
   place: { position: 'absolute' },
+  unseen: { opacity: 0 },
 });

@@ -33,10 +33,11 @@ export function arrangeHerd(count: number, { width, meadowHeight, card }: PlayLa
   const top = (meadowHeight - rows * pitch * ROW_HEIGHT) / 2 + pitch * 0.08;
   return {
     size,
-    horizon: top + size * 0.6,
+    // Whole numbers, so that a patch of meadow meets the meadow without a seam.
+    horizon: Math.round(top + size * 0.6),
     placeOf: (index) => ({
-      left: left + columnOf(index) * pitch,
-      top: top + Math.floor(index / perRow) * pitch * ROW_HEIGHT,
+      left: Math.round(left + columnOf(index) * pitch),
+      top: Math.round(top + Math.floor(index / perRow) * pitch * ROW_HEIGHT),
     }),
   };
 }
