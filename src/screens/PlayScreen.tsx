@@ -1,9 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/Buttons';
 import { Screen } from '@/components/Screen';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useBackGuard } from '@/components/useBackGuard';
 import { useStage } from '@/components/useStage';
 import { taskAnimal } from '@/practice/components/animals';
 import { CountingRow } from '@/practice/components/CountingRow';
@@ -27,10 +27,7 @@ export const PlayScreen = withPlayer<'Play'>(function Play({ navigation, route, 
   const results = useResults(playerId);
   const [starsBefore] = useState(() => starsIn(results, setup));
 
-  // The system's Back opens the pause. The app's own ways out go through.
-  usePreventRemove(true, ({ data: { action } }) =>
-    action.type === 'GO_BACK' || action.type === 'POP' ? pause() : navigation.dispatch(action),
-  );
+  useBackGuard(true, pause);
 
   const finished = phase.kind === 'finished';
   useEffect(() => {

@@ -40,7 +40,7 @@ export const CountingRow = memo(function CountingRow({
       style={[styles.meadow, { height: layout.meadowHeight }]}
     >
       <FinishedPicture task={task} herd={herd} animal={animal} />
-      <View style={[StyleSheet.absoluteFill, feedback && styles.unseen]}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, feedback && styles.unseen]}>
         {!afterFirstFrame && <Walk key={turn} task={task} herd={herd} animal={animal} />}
       </View>
       {afterFirstFrame?.kind === 'wrong' && <Count task={task} herd={herd} />}
