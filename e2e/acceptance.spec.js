@@ -141,7 +141,8 @@ test('check 10: a reset clears stars, trophies and mistakes, and keeps name and 
   await app.confirm();
   expect(await app.saved()).toEqual(aSave({ players }));
 
-  for (const id of ['back', 'back', 'player-tile', 'open-trophies']) await app.tap(id);
+  for (const id of ['back', 'confirm']) await app.tap(id);
+  for (const id of ['back', 'player-tile', 'open-trophies']) await app.tap(id);
   await expect(app.el('trophy-empty')).toHaveCount(8);
   await expect(app.el('zebra')).toBeHidden();
 });
