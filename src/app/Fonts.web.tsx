@@ -4,17 +4,17 @@ import { ICON_FONT, IconFontFailedContext } from '@/components/Icon';
 import { Diagnostics } from '@/services/diagnostics';
 import { TEXT_FONTS } from './textFonts';
 
+// Asked for as the script starts, so that they have arrived by the end of the first render.
+const iconFont = loadAsync(ICON_FONT);
+const textFonts = loadAsync(TEXT_FONTS);
+
+Promise.all([iconFont, textFonts]).catch(() => Diagnostics.report('asset', { reason: 'font' }));
+
 /** Does not wait for the fonts, as a browser redraws text when its font arrives. */
 export function Fonts({ children }: { children: ReactNode }) {
-  // An effect would ask for them only after the picker has rendered, and not while it does.
-  const [loading] = useState(() => ({ icons: loadAsync(ICON_FONT), text: loadAsync(TEXT_FONTS) }));
-  const [iconsFailed, setIconsFailed] = useState(false);
-
+  const [failed, setFailed] = useState(false);
   useEffect(() => {
-    const { icons, text } = loading;
-    icons.catch(() => setIconsFailed(true));
-    Promise.all([icons, text]).catch(() => Diagnostics.report('asset', { reason: 'font' }));
-  }, [loading]);
-
-  return <IconFontFailedContext value={iconsFailed}>{children}</IconFontFailedContext>;
+    iconFont.catch(() => setFailed(true));
+  }, []);
+  return <IconFontFailedContext value={failed}>{children}</IconFontFailedContext>;
 }
