@@ -1,13 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  AccessibilityInfo,
-  DeviceEventEmitter,
-  NativeModules,
-  Platform,
-  ScrollView,
-} from 'react-native';
+import { AccessibilityInfo, NativeModules, ScrollView } from 'react-native';
 import { aClass, aSave, passedGames } from '@testing/records';
-import { count, device, find, finger, front, launch, passGate, tap, textOf, wait } from './phone';
+import {
+  count,
+  device,
+  find,
+  finger,
+  front,
+  launch,
+  passGate,
+  systemBack,
+  tap,
+  textOf,
+  wait,
+} from './phone';
 
 const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
@@ -16,19 +22,6 @@ async function manage(save = aSave()) {
   await tap('open-players');
   await passGate();
   return phone;
-}
-
-/** Android's Back. On iOS, an edge swipe, which the native screen reports by how it ended. */
-async function systemBack() {
-  await act(async () => {
-    if (Platform.OS === 'android') return void DeviceEventEmitter.emit('hardwareBackPress');
-    let native = find(/^screen-/);
-    while (native.type !== 'RNSScreen') native = native.parent;
-    const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = native.props;
-    const report = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
-    report({ nativeEvent: { dismissCount: 1 } });
-  });
-  await wait(450);
 }
 
 async function holdConfirm() {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { aPlayer, aResult, aSave } from '@testing/records';
 import { Picture } from '@/components/Picture';
 import {
@@ -8,9 +7,9 @@ import {
   count,
   find,
   front,
-  pressBack,
   rightKey,
   startGame,
+  systemBack,
   tap,
   textOf,
   untilAsked,
@@ -47,7 +46,8 @@ test('there is no pause after the last answer', async () => {
   await answerRight();
   await answerRight();
   await tap(rightKey(), 100);
-  await (Platform.OS === 'android' ? pressBack() : tap('pause', 0));
+  await tap('pause', 0);
+  await systemBack(0);
   expect(count('resume')).toBe(0);
   await wait(700);
   expect([front(), saved().results.length]).toEqual(['result', 1]);

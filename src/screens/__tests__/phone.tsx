@@ -1,6 +1,6 @@
 // Boots the app from its entry file as a phone would, with fakes for only what needs a device.
 import { act, render, screen } from '@testing-library/react-native';
-import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { AppRegistry, DeviceEventEmitter, Platform } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { disk } from '@testing/fakeFileSystem';
 
@@ -108,8 +108,18 @@ export async function untilAsked() {
   while (count('key-1') > 0 && find('key-1').props['aria-disabled']) await wait(100);
 }
 
-/** Android's Back button. */
-export const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+/** Android's Back. On iOS, an edge swipe, which the native screen reports by how it ended. */
+export async function systemBack(thenMs = 450) {
+  await act(async () => {
+    if (Platform.OS === 'android') return void DeviceEventEmitter.emit('hardwareBackPress');
+    let native = find(/^screen-/);
+    while (native.type !== 'RNSScreen') native = native.parent;
+    const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = native.props;
+    const report = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+    report({ nativeEvent: { dismissCount: 1 } });
+  });
+  await wait(thenMs);
+}
 
 export function passGate() {
   const [a, b] = numbersIn('gate-problem');

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { aSave } from '@testing/records';
 import { TAP_SAVE, tapTable } from '@testing/tapTable';
@@ -9,17 +9,15 @@ import {
   finger,
   front,
   launch,
-  pressBack,
   rightKey,
   startGame,
+  systemBack,
   tap,
   textOf,
   wait,
 } from './phone';
 
 const together = (...moves) => act(async () => moves.forEach((move) => move()));
-
-const nativeScreen = () => screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
 
 /** Jest lays nothing out, so each control gets a spot of its own, and a row names what lies under it. */
 const spots = [];
@@ -48,14 +46,7 @@ const child = {
   tapTwiceInAFrame: (id) => together(finger(id).tap, finger(id).tap),
   isSunk: (id) =>
     find(id).findAll(({ props }) => StyleSheet.flatten(props.style)?.transform).length > 0,
-  // iOS has no Back button. It would report a dismissal that it held back.
-  goBack: Platform.select({
-    android: pressBack,
-    ios: () =>
-      together(() =>
-        nativeScreen().props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
-      ),
-  }),
+  goBack: () => systemBack(0),
 };
 
 test.each(tapTable(expect))('%s', async (_, row) => {
@@ -66,7 +57,7 @@ test.each(tapTable(expect))('%s', async (_, row) => {
 
 test('the edge swipe is off in a game', async () => {
   await startGame(aSave());
-  expect(nativeScreen().props.gestureEnabled).toBe(false);
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled).toBe(false);
 });
 
 test('Back tapped twice in one frame goes back once', async () => {
