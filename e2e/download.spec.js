@@ -1,4 +1,5 @@
 // The browser's second script holds every screen but the picker.
+const { readFileSync } = require('node:fs');
 const { aSave } = require('../testing/records');
 const { expect, test } = require('./app');
 
@@ -112,4 +113,11 @@ test('with no server the page stays, and plays once the server is back', async (
   await context.setOffline(false);
   await app.openLevel(1);
   expect(loads.count).toBe(0);
+});
+
+test('the picker needs one script, which holds no animation or sound library', () => {
+  const scripts = readFileSync('dist/index.html', 'utf8').match(/_expo\/[^"]+\.js/g);
+  expect(scripts).toHaveLength(1);
+  const code = readFileSync(`dist/${scripts[0]}`, 'utf8');
+  expect(code.match(/\[Reanimated\]|\[Worklets\]|ExponentAV/g)).toBeNull();
 });
