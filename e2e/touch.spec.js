@@ -45,6 +45,10 @@ async function childOn(app) {
       const { x, y } = await app.centreOf(id);
       return pressAt({ x: x - 15, y });
     },
+    async turnUpright() {
+      await app.page.setViewportSize({ width: 390, height: 844 });
+      await expect.poll(async () => (await app.centreOf('game-8')).y).toBeGreaterThan(390);
+    },
     restOffKeys: () => pressAt({ x: 30, y: 150 }),
     tapTwiceInAFrame: (id) =>
       app.el(id).evaluate((key) => {
@@ -64,6 +68,19 @@ async function childOn(app) {
 for (const [name, row] of tapTable(expect)) {
   test(name, async ({ app }) => row(await childOn(app)));
 }
+
+test('a resting thumb does not lift a second finger off the same key', async ({ app }) => {
+  const child = await childOn(app);
+  await app.tap('game-8');
+  await wait(1000);
+  const thumb = await child.press('key-10');
+  await wait(2000);
+  const finger = await child.press('key-10');
+  await thumb.lift();
+  await expect(app.el('feedback-wrong')).toBeHidden();
+  await finger.lift();
+  await expect(app.el('feedback-wrong')).toBeVisible();
+});
 
 test.describe('without a finger', () => {
   let question, answer;

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { css, type CSSAnimationSettings } from 'react-native-reanimated';
 import { useReducedMotion } from '@/services/reducedMotion';
 
@@ -36,14 +37,21 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Plays an effect when it mounts, and holds its last frame. */
+/** Plays an effect once when it mounts, and holds its last frame. */
 export function Motion({ effect, reduced = fadeIn, delay = 0, style, ...view }: Props) {
   const chosen = useReducedMotion() ? reduced : effect;
-  // A phone starts the animation only after it has drawn the view, so the view starts out so too.
-  const firstFrame = chosen.animationName.cssRules.from as ViewStyle;
+  const { from, to } = chosen.animationName.cssRules as Record<string, ViewStyle>;
+
+  // A browser would play it again when a screen that was covered comes back.
+  const navigation = useNavigation();
+  const [over, setOver] = useState(false);
+  useEffect(() => navigation.addListener('blur', () => setOver(true)), [navigation]);
+  if (over) return <View style={[style, to]} {...view} />;
+
+  // A phone starts the animation only after it has drawn the view, so the view starts out as `from`.
   return (
     <Animated.View
-      style={[style, firstFrame, { ...chosen, animationDelay: delay, animationFillMode: 'both' }]}
+      style={[style, from, { ...chosen, animationDelay: delay, animationFillMode: 'both' }]}
       {...view}
     />
   );

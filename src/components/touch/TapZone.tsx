@@ -1,7 +1,7 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { DOUBLE_TAP_MS } from '@/types/taps';
 
-/** Longer than the gap in a child's double tap, which is up to 300 ms. */
-const SETTLE_MS = 400;
+const SETTLE_MS = DOUBLE_TAP_MS + 100;
 
 const always = () => true;
 

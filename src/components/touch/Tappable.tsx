@@ -1,5 +1,7 @@
 import { use, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { rememberTap } from './lastTap';
+import { uptime } from '@/services/clock';
+import { STREAK_GAP_MS } from '@/types/taps';
+import { lastTapAt, rememberTap } from './lastTap';
 import type { PressEvents, Spot, SurfaceProps } from './surface';
 import { TapZoneContext } from './TapZone';
 import { TouchSurface } from './TouchSurface';
@@ -53,16 +55,18 @@ export function Tappable({
   const events = useMemo((): PressEvents => {
     const hold = (value: boolean) => setHeld((holding.current = value));
     let spot: Spot | undefined;
+    let leftOverFromPad = false;
     return {
       down(at) {
         spot = at;
-        hold(latest.current.listening());
+        leftOverFromPad = uptime() - (lastTapAt(spot, 'key') ?? -Infinity) < STREAK_GAP_MS;
+        hold(!leftOverFromPad && latest.current.listening());
       },
       cancel: () => hold(false),
       up() {
         const counts = holding.current && latest.current.listening();
         hold(false);
-        rememberTap(spot);
+        rememberTap(spot, leftOverFromPad ? 'key' : 'control');
         if (counts) latest.current.tap?.();
       },
       activate() {

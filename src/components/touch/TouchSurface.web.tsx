@@ -1,5 +1,12 @@
 import { memo, useLayoutEffect, useRef } from 'react';
-import type { ComponentType, HTMLAttributes, KeyboardEvent, ReactNode, Ref } from 'react';
+import type {
+  ComponentType,
+  HTMLAttributes,
+  KeyboardEvent,
+  PointerEvent,
+  ReactNode,
+  Ref,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { SurfaceProps } from './surface';
 
@@ -49,6 +56,11 @@ type ListenerProps = Omit<SurfaceProps, 'disabled' | 'focusable'> & { ref: Ref<H
  * finger slides a little, or while another rests on the screen.
  */
 const Listener = memo(function Listener({ events, label, checked, style, ...view }: ListenerProps) {
+  // Of two fingers on one control, the newer is the press.
+  const newestPointer = useRef<number>(undefined);
+  const onPointer = (then: () => void) => (event: PointerEvent) => {
+    if (event.pointerId === newestPointer.current) then();
+  };
   const onKey = (then: () => void) => (event: KeyboardEvent) => {
     if (event.key !== 'Enter' && event.key !== ' ') return;
     event.preventDefault();
@@ -66,11 +78,12 @@ const Listener = memo(function Listener({ events, label, checked, style, ...view
         if (target instanceof Element && target.hasPointerCapture(pointerId)) {
           target.releasePointerCapture(pointerId);
         }
+        newestPointer.current = pointerId;
         events.down({ x, y });
       }}
-      onPointerUp={events.up}
-      onPointerLeave={events.cancel}
-      onPointerCancel={events.cancel}
+      onPointerUp={onPointer(events.up)}
+      onPointerLeave={onPointer(events.cancel)}
+      onPointerCancel={onPointer(events.cancel)}
       // Otherwise the browser acts the tap out again with a mouse, on whatever is there by then.
       onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       onKeyDown={onKey(events.down)}

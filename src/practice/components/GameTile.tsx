@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Size } from '@/components/Board';
 import { Raised } from '@/components/Raised';
 import { Tappable } from '@/components/touch/Tappable';
@@ -8,6 +8,8 @@ import { NoAnimals } from './NoAnimals';
 import { spokenStars } from './spoken';
 import { StandingMark, standingTones, type Standing } from './Standing';
 import { Stars } from './Stars';
+
+const STARS_PADDING = 6;
 
 interface Props {
   game: number;
@@ -20,7 +22,7 @@ interface Props {
   onRefused: () => void;
 }
 
-/** The "no animals" button is a target of its own. A gold strap ties it to the star that it wins. */
+/** The "no animals" button is a target of its own. A gold line ties it to the star that it wins. */
 export function GameTile(props: Props) {
   const { game, stars, standing, offersNoHelp, size, refusals, onPlay, onRefused } = props;
   const locked = standing === 'locked';
@@ -28,11 +30,11 @@ export function GameTile(props: Props) {
   const side = Math.max(target.least, Math.min(80, Math.max(size.width, size.height) * 0.28));
   const unit = Math.min(size.width * 0.3, size.height * 0.4, Math.max(size.width, size.height) / 6);
   const star = unit * 0.72;
-  // From around the third star to under the button, which lies beside the tile or below it.
-  const around = star * 1.1 + 2 * space.xs;
-  const strap = wide
-    ? { width: around + space.lg, right: -space.lg + 2, top: -2, bottom: -2 }
-    : { width: around, right: 2, top: -2, bottom: -space.xl };
+  // From the third star to under the button, which lies beside the tile or below it.
+  const middle = STARS_PADDING + star / 2;
+  const tie: ViewStyle = wide
+    ? { top: '50%', right: -space.md, width: space.md + middle - star * 0.3, height: 4 }
+    : { top: star * 0.85, right: middle - 2, width: 4, height: space.xl };
 
   return (
     <View style={[size, wide && styles.row, styles.tile]}>
@@ -58,7 +60,7 @@ export function GameTile(props: Props) {
               <StandingMark standing={standing} size={unit * 1.1} refusals={refusals} />
             </View>
             <View style={[styles.stars, standing === 'next' && styles.plate]}>
-              {offersNoHelp && <View style={[styles.strap, strap]} />}
+              {offersNoHelp && <View style={[styles.tie, tie]} />}
               <Stars earned={stars} size={star} />
             </View>
           </Raised>
@@ -88,12 +90,7 @@ const styles = StyleSheet.create({
   tile: { gap: 3 },
   // Above the stars, for when the play mark swells.
   heading: { zIndex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  stars: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.round },
+  stars: { paddingHorizontal: STARS_PADDING, paddingVertical: 2, borderRadius: radius.round },
   plate: { backgroundColor: palette.card },
-  strap: {
-    pointerEvents: 'none',
-    position: 'absolute',
-    borderRadius: radius.round,
-    backgroundColor: tones.gold.face,
-  },
+  tie: { position: 'absolute', backgroundColor: tones.gold.edge, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lastTapAt } from '@/components/touch/lastTap';
-import type { PressEvents } from '@/components/touch/surface';
+import { lastTapAt, rememberTap } from '@/components/touch/lastTap';
+import type { PressEvents, Spot } from '@/components/touch/surface';
 import { useNumberKeys } from '@/components/touch/useNumberKeys';
 import { palette } from '@/constants/theme';
 import { LARGEST_NUMBER } from '@/types/limits';
@@ -26,18 +26,7 @@ interface Props {
  * It is veiled as a whole, so that only the one or two marked keys redraw.
  */
 export const Pad = memo(function Pad({ task, open, held, feedback, layout, events }: Props) {
-  const eventsOf = useCallback(
-    (key: number): PressEvents => ({
-      down: (spot) => events.press(key, spot && lastTapAt(spot)),
-      up: () => events.release(key),
-      cancel: () => events.cancel(key),
-      activate() {
-        events.press(key);
-        events.release(key);
-      },
-    }),
-    [events],
-  );
+  const eventsOf = useCallback((key: number) => eventsOfKey(key, events), [events]);
   useNumberKeys(useCallback((digit) => eventsOf(digit === 0 ? 10 : digit), [eventsOf]));
 
   function lookOf(key: number): KeyLook {
@@ -62,6 +51,25 @@ export const Pad = memo(function Pad({ task, open, held, feedback, layout, event
     </View>
   );
 });
+
+function eventsOfKey(key: number, pad: PadEvents): PressEvents {
+  let spot: Spot | undefined;
+  return {
+    down(at) {
+      spot = at;
+      pad.press(key, lastTapAt(spot, 'control'));
+    },
+    up() {
+      rememberTap(spot, 'key');
+      pad.release(key);
+    },
+    cancel: () => pad.cancel(key),
+    activate() {
+      pad.press(key);
+      pad.release(key);
+    },
+  };
+}
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },

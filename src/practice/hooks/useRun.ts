@@ -48,11 +48,11 @@ export function useRun(setup: RunSetup, player: Player) {
       setPlay(latest.current);
     }
 
-    function record({ run, question, phase }: Play) {
-      const { playerId } = run;
+    function record({ run, phase }: Play) {
       if (phase.kind === 'wrong') {
-        const mistake = { playerId, taskKey: question.task.key };
-        store.saveMistake(playerId, (mistakes) => entryAfter(mistake, mistakes, timestamp()));
+        store.saveMistake(run.playerId, (mistakes) =>
+          entryAfter(phase.mistake, mistakes, timestamp()),
+        );
         return;
       }
       playChime();
@@ -85,7 +85,7 @@ export function useRun(setup: RunSetup, player: Player) {
   }, [phase, lasts, step]);
 
   const { held, streaks } = play.touches;
-  const heldSince = held && streaks[held];
+  const heldSince = held && streaks[held]?.lastAt;
   useEffect(() => {
     if (held === null) return;
     const timer = setTimeout(() => controls.pad.cancel(held), REST_MS);

@@ -1,4 +1,5 @@
 // A run as the child meets it. Each step is a pure function from one `Play` to the next.
+import type { Mistake } from './mistakes';
 import { ARRIVAL_MS, RIGHT_MS, START_MS, wrongMs } from './pace';
 import { answer, isFinished, type RunState } from './queue';
 import { taskFor, type Task } from './tasks';
@@ -21,10 +22,8 @@ export interface Question {
   turn: number;
 }
 
-export interface Feedback {
-  kind: 'right' | 'wrong';
-  chosen: number;
-}
+export type Feedback =
+  { kind: 'right'; chosen: number } | { kind: 'wrong'; chosen: number; mistake: Mistake };
 
 /** The pad is open only while asking. */
 export type Phase =
@@ -72,7 +71,10 @@ export function releaseKey(play: Play, key: number, at: number): Play {
   const { touches, meant } = afterRelease(play.touches, key, at);
   if (!meant) return { ...play, touches };
   const { run, mistake } = answer(play.run, play.question.task.key, key);
-  return { ...play, run, touches, phase: { kind: mistake ? 'wrong' : 'right', chosen: key } };
+  const phase: Feedback = mistake
+    ? { kind: 'wrong', chosen: key, mistake }
+    : { kind: 'right', chosen: key };
+  return { ...play, run, touches, phase };
 }
 
 /** How long the phase lasts, or null if it waits for the child. */

@@ -1,16 +1,16 @@
 // Which touches of the pad are meant as an answer. A stray answer leaves a lasting mistake, and an
 // ignored tap costs one more tap, so a touch in doubt is ignored. Times are in milliseconds.
+import { DOUBLE_TAP_MS, STREAK_GAP_MS } from '@/types/taps';
 
 /** A finger that stays down for longer is resting. */
 export const REST_MS = 1500;
-
-/** Taps on one key that come closer together than this are one streak. */
-const STREAK_GAP_MS = 900;
 
 interface Streak {
   lastAt: number;
   /** It began before the task on screen appeared, so it cannot be about that task. */
   leftOver: boolean;
+  /** Its last press came while the pad was shut. */
+  early: boolean;
 }
 
 export interface Touches {
@@ -31,11 +31,13 @@ export const UNTOUCHED: Touches = { held: null, streaks: {} };
 /** A press takes the place of any older one, even if it cannot count itself. */
 export function afterPress(touches: Touches, press: Press, padOpen: boolean): Touches {
   const { key, at, spotTappedAt = -Infinity } = press;
-  const earlier = [touches.streaks[key], { lastAt: spotTappedAt, leftOver: true }];
-  const leftOver = earlier.some((streak) => streak?.leftOver && at - streak.lastAt < STREAK_GAP_MS);
+  const streak = touches.streaks[key];
+  const gap = at - (streak?.lastAt ?? -Infinity);
+  const leftOver = (!!streak?.leftOver && gap < STREAK_GAP_MS) || at - spotTappedAt < STREAK_GAP_MS;
+  const endsEarlyDoubleTap = streak?.early && gap <= DOUBLE_TAP_MS;
   return {
-    held: padOpen && !leftOver ? key : null,
-    streaks: { ...touches.streaks, [key]: { lastAt: at, leftOver } },
+    held: padOpen && !leftOver && !endsEarlyDoubleTap ? key : null,
+    streaks: { ...touches.streaks, [key]: { lastAt: at, leftOver, early: !padOpen } },
   };
 }
 

@@ -43,6 +43,8 @@ const child = {
   },
   // Nothing but a control listens, and this one is held until the test ends.
   restOffKeys: () => together(finger('pause').down),
+  // The fake frame is upright already.
+  turnUpright() {},
   tapTwiceInAFrame: (id) => together(finger(id).tap, finger(id).tap),
   isSunk: (id) =>
     find(id).findAll(({ props }) => StyleSheet.flatten(props.style)?.transform).length > 0,

@@ -6,7 +6,7 @@ const setup = { playerId: 'mila', level: 7, game: 1, helpMode: true };
 
 /** Mostly the gaps on either side of a rule's limit. */
 const gap = fc.oneof(
-  fc.constantFrom(0, 50, 300, 399, 401, 699, 701, 799, 801, 899, 901, 1499, 1501),
+  fc.constantFrom(0, 50, 300, 301, 399, 401, 699, 701, 799, 801, 899, 901, 1499, 1501),
   fc.integer({ min: 0, max: 3000 }),
 );
 const move = fc.record({
@@ -73,25 +73,34 @@ function observe(moves) {
 
 const isRest = ({ downAt, upAt }) => upAt - downAt > 1500;
 
+const lastFelt = (press) => (press.upAt === undefined || isRest(press) ? press.downAt : press.upAt);
+
 function continuesAnOldStreak(press, presses) {
   let first = press;
   for (const earlier of presses.slice(0, press.index).reverse()) {
     if (earlier.key !== press.key) continue;
-    const lastFelt = earlier.upAt === undefined || isRest(earlier) ? earlier.downAt : earlier.upAt;
-    if (first.downAt - lastFelt >= 900) break;
+    if (first.downAt - lastFelt(earlier) >= 900) break;
     first = earlier;
   }
   return first.index < (press.shownAtDown.pressesBefore ?? 0);
+}
+
+const beganOnOpenPad = ({ shownAtDown: task, downAt }) => task && downAt >= task.at + task.shutMs;
+
+function endsAnEarlyDoubleTap(press, presses) {
+  const before = presses.slice(0, press.index).findLast(({ key }) => key === press.key);
+  return before && !beganOnOpenPad(before) && press.downAt - lastFelt(before) <= 300;
 }
 
 /** The first reason why a press that was let go cannot be an answer. */
 function objectionTo(press, presses) {
   const { shownAtDown: task } = press;
   if (!task) return 'began in feedback';
-  if (press.downAt < task.at + task.shutMs) return 'began before the pad opened';
+  if (!beganOnOpenPad(press)) return 'began before the pad opened';
   if (press.shownAtUp !== task) return 'outlasted its task';
   if (isRest(press)) return 'rested';
   if (!press.newest) return 'is the older of two';
+  if (endsAnEarlyDoubleTap(press, presses)) return 'ends an early double tap';
   return continuesAnOldStreak(press, presses) ? 'continues an old streak' : 'none';
 }
 
@@ -108,7 +117,7 @@ test('of random timed touches, every clean tap answers and no other press does',
     }),
     { numRuns: 600 },
   );
-  expect(met.size).toBe(7);
+  expect(met.size).toBe(8);
 });
 
 test('a tap on the spot that opened the game begins a streak, and a tap elsewhere does not', () => {
@@ -119,6 +128,12 @@ test('a tap on the spot that opened the game begins a streak, and a tap elsewher
     return tap(rules.endPhase(tap(start, 500)), 1000).run.firstTryTotal;
   };
   expect([answersAfter(0), answersAfter(undefined), answersAfter(-5000)]).toEqual([0, 1, 1]);
+});
+
+test('a press that the pause interrupts is no answer', () => {
+  const open = rules.endPhase(rules.startPlay(rules.startRun(setup, ['2-1'], 1)));
+  const paused = rules.pausePlay(rules.pressKey(open, { key: 5, at: 0 }));
+  expect(rules.releaseKey(paused, 5, 100).run).toBe(open.run);
 });
 
 test('the beat runs from 0.8 s for two to 1.5 s for ten, and leavers go 0.25 s apart', () => {
