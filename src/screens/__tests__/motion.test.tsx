@@ -1,19 +1,25 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { aPlayer, aSave, passedGames } from '@testing/records';
 import { Motion } from '@/components/Motion';
-import { finger, finishGame, launch, passGate, tap, untilAsked } from './phone';
+import { find, finger, finishGame, launch, passGate, tap, untilAsked } from './phone';
 
 /** Calls back with each Motion on a tour that meets every effect. */
 async function forEachMotion(check) {
-  const look = () => screen.UNSAFE_getAllByType(Motion).forEach(check);
+  const look = () =>
+    find(/^screen-/)
+      .findAllByType(Motion)
+      .forEach(check);
   await launch(aSave({ players: [aPlayer()], results: passedGames(8) }));
-  for (const id of ['player-tile', 'level-2', 'level-1', 'game-9']) await tap(id);
+  for (const id of ['player-tile', 'level-2']) await tap(id);
+  look();
+  for (const id of ['level-1', 'game-9']) await tap(id);
   look();
   await untilAsked();
   await tap('key-10');
   look();
   await finishGame();
+  look();
   await tap('open-trophies');
   look();
   for (const id of ['back', 'back', 'back', 'back', 'open-players']) await tap(id);
