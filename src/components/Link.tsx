@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tones } from '@/constants/theme';
 import { announce } from '@/services/announce';
+import { uptime } from '@/services/clock';
 import { openLink } from '@/services/links';
 import { LabelledButton } from './Buttons';
 import { Words } from './Typography';
@@ -23,8 +24,8 @@ export function Link({ testID, url, about }: Props) {
   const failure = `No browser could be opened. The address is ${url}`;
 
   async function open() {
-    if (performance.now() - tappedAt.current < REST_MS) return;
-    tappedAt.current = performance.now();
+    if (uptime() - tappedAt.current < REST_MS) return;
+    tappedAt.current = uptime();
     const opened = await openLink(url);
     setFailed(!opened);
     if (!opened) announce(failure);

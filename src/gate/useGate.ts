@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { uptime } from '@/services/clock';
 import { newProblem, type GateProblem } from './problem';
 import { afterTry, mustWait, NO_WRONG_TRIES, WAIT_SECONDS } from './wait';
 
@@ -9,7 +10,7 @@ let wrongTries = NO_WRONG_TRIES;
 /** One showing of the gate. `secondsLeft` is undefined if it began with no wait. */
 export function useGate() {
   const [problem] = useState(() => newProblem(Math.random, lastProblem));
-  const [waits] = useState(() => mustWait(wrongTries, Date.now()));
+  const [waits] = useState(() => mustWait(wrongTries, uptime()));
   const [secondsLeft, setSecondsLeft] = useState(WAIT_SECONDS);
 
   useEffect(() => {
@@ -27,7 +28,7 @@ export function useGate() {
   /** Counts the try, and says whether it was right. */
   function answer(value: number): boolean {
     const right = value === problem.left * problem.right;
-    wrongTries = afterTry(wrongTries, right, Date.now());
+    wrongTries = afterTry(wrongTries, right, uptime());
     return right;
   }
 

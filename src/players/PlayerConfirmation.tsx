@@ -20,22 +20,22 @@ const WORDING = {
   }),
 };
 
-export type Removal = keyof typeof WORDING;
+export type Question = keyof typeof WORDING;
 
 interface Props {
-  removal: Removal;
+  question: Question;
   player: Player;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** It shows the animal, since two players may share a name. */
-export function PlayerConfirmation({ removal, player, ...answers }: Props) {
+export function PlayerConfirmation({ question, player, ...answers }: Props) {
   return (
     <Confirmation
-      {...WORDING[removal](player.name.trim())}
+      {...WORDING[question](player.name.trim())}
       subject={{ label: player.avatar, picture: <Picture name={player.avatar} size={56} /> }}
-      held={removal !== 'discard'}
+      held={question !== 'discard'}
       {...answers}
     />
   );

@@ -11,7 +11,7 @@ import { tones } from '@/constants/theme';
 import { AvatarChoice } from '@/players/AvatarChoice';
 import { EditorMessage } from '@/players/EditorMessage';
 import { NameField } from '@/players/NameField';
-import { PlayerConfirmation, type Removal } from '@/players/PlayerConfirmation';
+import { PlayerConfirmation, type Question } from '@/players/PlayerConfirmation';
 import { Stepper } from '@/players/Stepper';
 import { useDraft } from '@/players/useDraft';
 import { allowanceNote } from '@/practice/allowance';
@@ -28,10 +28,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const saved = usePlayer(route.params?.playerId);
   const { draft, edited, nameRefused, message, attempts, change, save, resetScores, remove } =
     useDraft(saved);
-  const [removal, setRemoval] = useState<Removal>();
+  const [question, setQuestion] = useState<Question>();
 
   // A confirmation answers Back by itself.
-  useBackGuard(edited && !removal, () => ask('discard'));
+  useBackGuard(edited && !question, () => ask('discard'));
 
   const close = useCallback(() => {
     const managing = navigation.getState().routes.some(({ name }) => name === 'Players');
@@ -44,13 +44,13 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
     if (gone && navigation.isFocused()) close();
   }, [gone, navigation, close]);
 
-  function ask(about: Removal) {
+  function ask(about: Question) {
     Keyboard.dismiss();
-    setRemoval(about);
+    setQuestion(about);
   }
 
-  function confirm(about: Removal) {
-    setRemoval(undefined);
+  function confirm(about: Question) {
+    setQuestion(undefined);
     if (about === 'reset') resetScores();
     else if (about === 'delete') remove();
     else close();
@@ -94,12 +94,12 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
         />
       }
       cover={
-        removal && (
+        question && (
           <PlayerConfirmation
-            removal={removal}
+            question={question}
             player={saved ?? draft}
-            onConfirm={() => confirm(removal)}
-            onCancel={() => setRemoval(undefined)}
+            onConfirm={() => confirm(question)}
+            onCancel={() => setQuestion(undefined)}
           />
         )
       }

@@ -35,7 +35,7 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
   const chosen = players.find(({ id }) => id === chosenId);
   const cover = chosen && (
     <PlayerConfirmation
-      removal="delete"
+      question="delete"
       player={chosen}
       onCancel={() => setChosenId(undefined)}
       onConfirm={() => {
