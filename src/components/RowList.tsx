@@ -15,6 +15,8 @@ const SPARE_SCREENS = 1.5;
 /** A row counts as seen when no more than this share of it is out of view. */
 const CUT_OFF_UNNOTICED = 0.1;
 
+export type Paging = Record<'up' | 'down', (() => void) | undefined>;
+
 interface Props {
   count: number;
   /** The usual height of a row. If one needs more, every row gets it. */
@@ -24,8 +26,8 @@ interface Props {
   centred?: boolean;
   /** Scrolls to a row that is added. */
   showsAdded?: boolean;
-  /** Drawn after the list. It is given a way to scroll on for as long as there is more below. */
-  renderAfter?: (showMore: (() => void) | undefined) => ReactNode;
+  /** Drawn after the list. It is given a way to scroll in each direction that has more rows. */
+  renderAfter?: (paging: Paging) => ReactNode;
 }
 
 /**
@@ -75,10 +77,12 @@ export function RowList(props: Props) {
   }
 
   const firstUnseen = Math.floor((top + viewHeight) / rowHeight + CUT_OFF_UNNOTICED);
-  function showMore() {
-    const next = Math.max(firstUnseen, Math.round(top / rowHeight) + 1);
-    scroller.current?.scrollTo({ y: Math.min(next * rowHeight, lastOffset) });
-  }
+  const firstSeen = Math.ceil(top / rowHeight - CUT_OFF_UNNOTICED);
+  const rowsInView = Math.max(1, Math.floor(viewHeight / rowHeight + CUT_OFF_UNNOTICED));
+  const scrollToRow = (row: number) =>
+    scroller.current?.scrollTo({ y: Math.min(row * rowHeight, lastOffset) });
+  const pageUp = () => scrollToRow(Math.max(0, firstSeen - rowsInView));
+  const pageDown = () => scrollToRow(Math.max(firstUnseen, Math.round(top / rowHeight) + 1));
 
   return (
     <>
@@ -98,7 +102,10 @@ export function RowList(props: Props) {
       >
         {rows}
       </Scroller>
-      {renderAfter?.(firstUnseen < count ? showMore : undefined)}
+      {renderAfter?.({
+        up: firstSeen > 0 ? pageUp : undefined,
+        down: firstUnseen < count ? pageDown : undefined,
+      })}
     </>
   );
 }

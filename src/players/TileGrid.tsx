@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '@/components/Buttons';
 import { RowList } from '@/components/RowList';
 import { useStage } from '@/components/useStage';
-import { tones } from '@/constants/theme';
 import type { Player } from '@/types/records';
+import { PagingArrows } from './PagingArrows';
 import { PlayerTile, tileHeight } from './PlayerTile';
 
 /** Room for a browser's scroll bar. */
@@ -17,7 +16,7 @@ interface Props {
   renderLast: (tileWidth: number) => ReactNode;
 }
 
-/** The players' tiles. A class that does not fit scrolls, and an arrow shows that there are more. */
+/** The players' tiles. A class that does not fit scrolls, and arrows show where there are more. */
 export function TileGrid({ players, onPick, renderLast }: Props) {
   const { width, height, gap, control, landscape } = useStage();
 
@@ -29,7 +28,7 @@ export function TileGrid({ players, onPick, renderLast }: Props) {
     return { columns, tileWidth, rows, rowHeight: tileHeight(tileWidth) + gap };
   }
 
-  // The arrow has room of its own. Over the tiles, one tap too many would pick somebody.
+  // The arrows have room of their own. Over the tiles, one tap too many would pick somebody.
   const whole = layOut(width - SCROLL_BAR);
   const scrolls = whole.rows * whole.rowHeight > height;
   const { columns, tileWidth, rows, rowHeight } =
@@ -46,21 +45,6 @@ export function TileGrid({ players, onPick, renderLast }: Props) {
     </View>
   );
 
-  const renderArrow = (showMore: (() => void) | undefined) => (
-    <View style={[styles.arrow, landscape && styles.beside, { width: control, height: control }]}>
-      {showMore && (
-        <RoundButton
-          testID="more-players"
-          label="More players"
-          icon="down"
-          size={control}
-          tone={tones.blue}
-          onPress={showMore}
-        />
-      )}
-    </View>
-  );
-
   return (
     <View style={[styles.grid, landscape ? styles.sideways : { gap }]}>
       <RowList
@@ -68,7 +52,7 @@ export function TileGrid({ players, onPick, renderLast }: Props) {
         count={rows}
         leastRowHeight={rowHeight}
         renderRow={renderRow}
-        renderAfter={scrolls ? renderArrow : undefined}
+        renderAfter={scrolls ? (paging) => <PagingArrows {...paging} /> : undefined}
       />
     </View>
   );
@@ -79,6 +63,4 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
   last: { alignItems: 'center', justifyContent: 'center' },
-  arrow: { alignSelf: 'center' },
-  beside: { alignSelf: 'flex-end' },
 });
