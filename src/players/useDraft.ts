@@ -3,6 +3,7 @@ import { MOST_PLAYERS, PLAYER_DEFAULTS } from '@/constants/players';
 import { announce } from '@/services/announce';
 import { timestamp } from '@/services/clock';
 import { newId } from '@/services/ids';
+import type { PlayerEdits } from '@/state/saveStore';
 import { useFailureSentence } from '@/state/useFailureSentence';
 import { useSave, useSaveStore } from '@/state/useSave';
 import type { Player } from '@/types/records';
@@ -11,8 +12,6 @@ import { checkName } from './name';
 import { useDeletePlayer } from './useDeletePlayer';
 
 const DEVICE_FULL = `A device holds up to ${MOST_PLAYERS} players. Delete one before you add another.`;
-
-const EDITABLE = ['name', 'avatar', 'tasksPerGame', 'repeats'] as const;
 
 type Outcome = { kind: 'refused'; refusal: string } | { kind: 'failed' } | { kind: 'reset' };
 
@@ -24,6 +23,11 @@ const newPlayer = (others: readonly Player[]): Player => ({
   createdAt: timestamp(),
 });
 
+const differingFrom = (player: Player, edits: PlayerEdits): PlayerEdits =>
+  Object.fromEntries(
+    Object.entries(edits).filter(([field, value]) => value !== player[field as keyof PlayerEdits]),
+  );
+
 /** A player being edited. What was typed stays, whatever stops it from being saved. */
 export function useDraft(saved: Player | undefined) {
   const store = useSaveStore();
@@ -32,7 +36,10 @@ export function useDraft(saved: Player | undefined) {
   const [isNew] = useState(!saved);
   // A new player's id is made once, so that saving again after a failure cannot add a twin.
   const [original] = useState(() => saved ?? newPlayer(store.getState().players));
-  const [draft, setDraft] = useState(original);
+  // Only the edits are kept and saved, so that what another tab changes meanwhile stands.
+  const [edits, setEdits] = useState<PlayerEdits>({});
+  const player = saved ?? original;
+  const draft = { ...player, ...edits };
   const [outcome, setOutcome] = useState<Outcome>();
   const [attempts, setAttempts] = useState(0);
   const full = useSave(({ players }) => isNew && players.length >= MOST_PLAYERS);
@@ -42,28 +49,30 @@ export function useDraft(saved: Player | undefined) {
     setAttempts(attempts + 1);
   }
 
-  function change(fields: Partial<Player>) {
-    setDraft((before) => ({ ...before, ...fields }));
+  function change(fields: PlayerEdits) {
+    setEdits((before) => differingFrom(player, { ...before, ...fields }));
     if ('name' in fields && outcome?.kind === 'refused') setOutcome(undefined);
   }
 
   /** Says whether the editor's work is done. */
   function save(): boolean {
     // A saved name that was not touched stays as it is, whatever rules it was saved under.
-    const untouched = !isNew && draft.name === original.name;
-    const check = untouched ? { name: draft.name } : checkName(draft.name);
-    if (full || 'refusal' in check) {
-      report('refusal' in check ? { kind: 'refused', ...check } : undefined);
+    const check = isNew || 'name' in edits ? checkName(draft.name) : undefined;
+    const refused = check && 'refusal' in check;
+    if (full || refused) {
+      report(refused ? { kind: 'refused', ...check } : undefined);
       return false;
     }
 
-    const put = isNew ? store.addPlayer : store.updatePlayer;
-    if (!put({ ...draft, name: check.name })) {
+    const done = isNew
+      ? store.addPlayer({ ...draft, ...check })
+      : store.updatePlayer(player.id, { ...edits, ...check });
+    if (!done) {
       report({ kind: 'failed' });
       return false;
     }
-    const stored = store.getState().players.some(({ id }) => id === draft.id);
-    if (stored) announce(`${check.name} is saved.`);
+    const stored = store.getState().players.find(({ id }) => id === player.id);
+    if (stored) announce(`${stored.name} is saved.`);
     return true;
   }
 
@@ -77,14 +86,14 @@ export function useDraft(saved: Player | undefined) {
   const text = messageText();
   return {
     draft,
-    edited: EDITABLE.some((field) => draft[field] !== original[field]),
+    edited: Object.keys(edits).length > 0,
     nameRefused: outcome?.kind === 'refused',
     message: text ? { text, isProblem: outcome?.kind !== 'reset' } : undefined,
     /** Rises with every outcome, so that the same message can be spoken again. */
     attempts,
     change,
     save,
-    resetScores: () => report({ kind: store.resetScores(draft.id) ? 'reset' : 'failed' }),
-    remove: () => report(deletePlayer(original) ? undefined : { kind: 'failed' }),
+    resetScores: () => report({ kind: store.resetScores(player.id) ? 'reset' : 'failed' }),
+    remove: () => report(deletePlayer(player) ? undefined : { kind: 'failed' }),
   };
 }

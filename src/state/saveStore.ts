@@ -17,6 +17,8 @@ export interface SaveState extends Records {
   activePlayerId: string | null;
 }
 
+export type PlayerEdits = Partial<Omit<Player, 'id' | 'createdAt'>>;
+
 export type SaveStore = ReturnType<typeof openSaveStore>;
 
 export const ownedBy = <T extends { playerId: string }>(records: readonly T[], id: string): T[] =>
@@ -96,11 +98,11 @@ export function openSaveStore(storage: Storage, diagnostics: Diagnostics) {
 
     addPlayer: (player: Player) => commit(() => player, storage.savePlayer),
     /** Stores nothing if another tab has deleted the player. That is no failure. */
-    updatePlayer: (player: Player) =>
-      commit(
-        ({ players }) => (players.some(({ id }) => id === player.id) ? player : undefined),
-        storage.savePlayer,
-      ),
+    updatePlayer: (id: string, edits: PlayerEdits) =>
+      commit(({ players }) => {
+        const player = players.find((other) => other.id === id);
+        return player && { ...player, ...edits };
+      }, storage.savePlayer),
     deletePlayer: (id: string) => commit(() => id, storage.deletePlayer),
     resetScores: (id: string) => commit(() => id, storage.resetScores),
 

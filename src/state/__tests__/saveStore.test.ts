@@ -149,8 +149,15 @@ test('a save that could not be read at the start is picked up once it can be', (
 test('an edit does not bring back a player deleted in another tab', () => {
   const stale = tab();
   tab(stale.texts).store.deletePlayer('mila');
-  expect(stale.store.updatePlayer(aPlayer({ repeats: 3 }))).toBe(true);
+  expect(stale.store.updatePlayer('mila', { repeats: 3 })).toBe(true);
   expect([stale.state().players, tab(stale.texts).state().players]).toEqual([[], []]);
+});
+
+test("an edit keeps another tab's edit of another field", () => {
+  const stale = tab();
+  tab(stale.texts).store.updatePlayer('mila', { name: 'Milan' });
+  stale.store.updatePlayer('mila', { repeats: 3 });
+  expect(tab(stale.texts).state().players).toEqual([aPlayer({ name: 'Milan', repeats: 3 })]);
 });
 
 test('a result that is withheld stores nothing, and is no fault', () => {
