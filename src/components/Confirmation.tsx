@@ -9,6 +9,7 @@ import { Scroller } from './Scroller';
 import { Words } from './Typography';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackGuard } from './useBackGuard';
+import { useStage } from './useStage';
 
 /** A child who guesses at the gate will get through it, but will not hold a button this long. */
 const HOLD_MS = 1200;
@@ -29,12 +30,20 @@ interface Props {
 /** A screen's cover that asks before something is destroyed. Going back cancels it. */
 export function Confirmation(props: Props) {
   const { question, consequence, subject, answer, held, onConfirm, onCancel } = props;
+  const { gap } = useStage();
   useBackGuard(true, onCancel);
   useAnnouncement(`${question} ${consequence}`);
 
   return (
-    <Scroller style={styles.scrim} contentContainerStyle={styles.centre}>
-      <Panel role="alertdialog" aria-label={question} style={styles.dialog}>
+    <Scroller
+      style={styles.scrim}
+      contentContainerStyle={[styles.centre, { paddingVertical: gap }]}
+    >
+      <Panel
+        role="alertdialog"
+        aria-label={question}
+        style={[styles.dialog, { paddingVertical: Math.min(space.lg, 2 * gap) }]}
+      >
         <View style={styles.heading}>
           <View accessible role="img" aria-label={subject.label}>
             {subject.picture}
@@ -92,8 +101,13 @@ function Gauge({ onFull }: { onFull: () => void }) {
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: palette.scrim },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
-  dialog: { width: '100%', maxWidth: 460, padding: space.lg },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+  },
+  dialog: { width: '100%', maxWidth: 460, paddingHorizontal: space.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   question: { fontSize: 21 },
   buttons: {

@@ -18,6 +18,8 @@ export function Page({ children }: { children: ReactNode }) {
       style={styles.page}
       contentContainerStyle={[pageColumn, styles.content]}
       automaticallyAdjustKeyboardInsets
+      // The return key saves, and an iPhone's keyboard has no other key that puts it away.
+      keyboardDismissMode="interactive"
     >
       {children}
     </Scroller>
@@ -26,5 +28,5 @@ export function Page({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 0 },
-  content: { gap: 12, paddingBottom: space.sm },
+  content: { gap: space.sm, paddingBottom: space.sm },
 });

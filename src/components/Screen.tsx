@@ -7,6 +7,9 @@ import { SaveAlertContext } from './saveAlert';
 import { TapZone } from './touch/TapZone';
 import { useStage } from './useStage';
 
+/** Out of a screen reader's reach, and in a browser out of the keyboard's. */
+const COVERED = { 'aria-hidden': true, inert: true };
+
 interface Props {
   testID: string;
   /** The top bar, from left to right. */
@@ -29,7 +32,7 @@ export function Screen({ testID, lead, title, actions, cover, first, children }:
   return (
     <View testID={testID} style={styles.screen}>
       <TapZone active={focused && !cover} startsOpen={first} isCurrent={navigation.isFocused}>
-        <View aria-hidden={!!cover} style={[styles.fill, padding, { gap }]}>
+        <View {...(cover ? COVERED : undefined)} style={[styles.fill, padding, { gap }]}>
           <View style={[styles.bar, { minHeight: control, gap }]}>
             {lead}
             <View style={styles.title}>{title}</View>

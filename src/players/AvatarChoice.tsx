@@ -47,7 +47,7 @@ export function AvatarChoice({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   choice: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexDirection: 'row', flexGrow: 1, flexBasis: 250, gap: space.sm },
+  half: { flexDirection: 'row', flexGrow: 1, flexBasis: 215, gap: space.sm },
   option: { flex: 1, height: target.roomy + space.xs },
   tick: { position: 'absolute', top: 2, right: 2 },
 });

@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { TapZoneContext } from '@/components/touch/TapZone';
 import { bodyFont, Words } from '@/components/Typography';
 import { palette, radius, space, target, tones } from '@/constants/theme';
 
@@ -6,10 +8,12 @@ interface Props {
   value: string;
   refused: boolean;
   onChange: (value: string) => void;
+  onSubmit: () => void;
 }
 
 /** It takes any length: cutting a name short unseen is worse than refusing it with the reason. */
-export function NameField({ value, refused, onChange }: Props) {
+export function NameField({ value, refused, onChange, onSubmit }: Props) {
+  const { open } = use(TapZoneContext);
   return (
     <View style={styles.field}>
       <Words look="label" maxFontSizeMultiplier={1.4} style={styles.label}>
@@ -20,6 +24,11 @@ export function NameField({ value, refused, onChange }: Props) {
         aria-label="Name"
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        // A refused name is corrected in place.
+        blurOnSubmit={false}
+        // A phone has no `inert`, so a keyboard plugged into it could type under a cover.
+        editable={open}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -22,9 +22,9 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const { width, height } = useStage();
   // Sideways, the keyboard leaves little but the top bar, so the name joins Save there. This goes
   // by width alone, because a browser's keyboard changes the height.
-  const nameInBar = width >= 500;
-  // Reset and Delete stay in view, unless that would leave no room for the settings.
-  const removalsPinned = height >= 200;
+  const nameInBar = width >= 440;
+  // Reset and Delete stay in view, unless that would hide a part of the first setting.
+  const removalsPinned = height >= 400;
   const saved = usePlayer(route.params?.playerId);
   const { draft, edited, nameRefused, message, attempts, change, save, resetScores, remove } =
     useDraft(saved);
@@ -44,6 +44,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
     if (gone && navigation.isFocused()) close();
   }, [gone, navigation, close]);
 
+  function submit() {
+    if (save()) close();
+  }
+
   function ask(about: Question) {
     Keyboard.dismiss();
     setQuestion(about);
@@ -57,7 +61,12 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   }
 
   const name = (
-    <NameField value={draft.name} refused={nameRefused} onChange={(name) => change({ name })} />
+    <NameField
+      value={draft.name}
+      refused={nameRefused}
+      onChange={(name) => change({ name })}
+      onSubmit={submit}
+    />
   );
 
   const removals = saved && (
@@ -90,7 +99,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           label="Save"
           icon="check"
           tone={tones.green}
-          onPress={() => save() && close()}
+          onPress={submit}
         />
       }
       cover={

@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/types/routes';
 const PATIENCE_MS = 30_000;
 
 export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
-  const { width, landscape, control } = useStage();
+  const { width, height, landscape, control } = useStage();
   const { problem, secondsLeft, answer } = useGate();
   const { left, right, choices } = problem;
   const waiting = !!secondsLeft;
@@ -33,8 +33,16 @@ export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
   const columns = landscape ? 6 : 3;
   const size = Math.floor(Math.min(88, (width - 2 * space.lg - 2) / columns - space.sm));
 
+  const countdown = secondsLeft !== undefined && <Countdown secondsLeft={secondsLeft} />;
+  // In a low window the foot of the card is out of view.
+  const countdownInBar = height < 230;
+
   return (
-    <Screen testID="screen-gate" lead={<Back />}>
+    <Screen
+      testID="screen-gate"
+      lead={<Back />}
+      title={countdownInBar && <View style={styles.inBar}>{countdown}</View>}
+    >
       <Scroller contentContainerStyle={styles.centre}>
         <Panel style={styles.card}>
           <View style={styles.row}>
@@ -61,7 +69,7 @@ export function GateScreen({ navigation, route }: ScreenProps<'Gate'>) {
               </RoundButton>
             ))}
           </View>
-          {secondsLeft !== undefined && <Countdown secondsLeft={secondsLeft} />}
+          {!countdownInBar && countdown}
         </Panel>
         {/* Lifts the card to the middle of the screen, as far as there is room. */}
         <View style={{ flexGrow: 1, maxHeight: control * 0.75 }} />
@@ -85,5 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
+  inBar: { flex: 1, paddingHorizontal: space.sm },
   problem: { paddingHorizontal: space.sm },
 });

@@ -1,30 +1,32 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Back } from '@/components/Back';
-import { LabelledButton } from '@/components/Buttons';
+import { LabelledButton, RoundButton } from '@/components/Buttons';
 import { pageColumn } from '@/components/Page';
 import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
 import { Scroller } from '@/components/Scroller';
 import { Title } from '@/components/Typography';
 import { useStage } from '@/components/useStage';
-import { space, tones } from '@/constants/theme';
+import { space, target, tones } from '@/constants/theme';
 import { PlayerConfirmation } from '@/players/PlayerConfirmation';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '@/players/PlayerRow';
 import { useDeletePlayer } from '@/players/useDeletePlayer';
-import { announce } from '@/services/announce';
 import { SaveNotice } from '@/state/SaveNotice';
-import { useFailureSentence } from '@/state/useFailureSentence';
 import { useSave } from '@/state/useSave';
 import type { ScreenProps } from '@/types/routes';
 
 const ROW_GAP = 12;
 
 export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
-  const roomy = useStage().width >= 540;
+  const { width } = useStage();
+  const actionsInBar = width >= 440;
+  // In a zoomed window a second row of buttons would leave no room for the list.
+  const referencesWordless = actionsInBar && width < 540;
   const players = useSave((state) => state.players);
   const deletePlayer = useDeletePlayer();
-  const failureSentence = useFailureSentence();
+  // Rises with every failed delete, so that the same notice is spoken again.
+  const [failures, setFailures] = useState(0);
   const [chosenId, setChosenId] = useState<string>();
 
   const edit = useCallback(
@@ -40,20 +42,26 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
       onCancel={() => setChosenId(undefined)}
       onConfirm={() => {
         setChosenId(undefined);
-        if (!deletePlayer(chosen)) announce(failureSentence);
+        if (!deletePlayer(chosen)) setFailures(failures + 1);
       }}
     />
   );
 
+  const references = {
+    testID: 'open-references',
+    label: 'References',
+    icon: 'book',
+    onPress: () => navigation.navigate('References'),
+  } as const;
+
   // Above the list, so that they stay in reach however long the class is.
   const actions = (
     <View style={styles.actions}>
-      <LabelledButton
-        testID="open-references"
-        label="References"
-        icon="book"
-        onPress={() => navigation.navigate('References')}
-      />
+      {referencesWordless ? (
+        <RoundButton {...references} size={target.snug} />
+      ) : (
+        <LabelledButton {...references} />
+      )}
       <LabelledButton
         testID="add-player"
         label="Add a player"
@@ -79,14 +87,14 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
       testID="screen-players"
       lead={<Back adult />}
       title={<Title>{`Players (${players.length})`}</Title>}
-      actions={roomy && actions}
+      actions={actionsInBar && actions}
       cover={cover}
     >
-      {!roomy && actions}
+      {!actionsInBar && actions}
       <View style={styles.body}>
         {/* Outside the list, so that it is in view at whichever row a change failed. */}
         <Scroller style={styles.notice} contentContainerStyle={pageColumn}>
-          <SaveNotice />
+          <SaveNotice key={failures} />
         </Scroller>
         <RowList
           showsAdded

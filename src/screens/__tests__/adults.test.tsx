@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { AccessibilityInfo, NativeModules, ScrollView } from 'react-native';
 import { aClass, aSave, passedGames } from '@testing/records';
 import {
@@ -88,6 +89,36 @@ test('a screen reader hears each value, each refusal and each success', async ()
     'Type a name.',
     'लक्ष्मीप्रिया श्रीवास्तव is saved.',
   ]);
+});
+
+test.each([
+  ['the list', []],
+  ['the editor', ['edit-player']],
+])('each delete that fails in %s is spoken once', async (_, taps) => {
+  await manage();
+  for (const id of taps) await tap(id);
+  const write = jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+    throw new Error('Full');
+  });
+  for (const failures of [1, 2]) {
+    await tap('delete-player');
+    await holdConfirm();
+    expect(spoken().filter((words) => words.includes('be saved'))).toHaveLength(failures);
+  }
+  write.mockRestore();
+});
+
+test('the name field takes nothing under a confirmation, and its return key saves', async () => {
+  const { saved } = await manage();
+  await tap('edit-player');
+  const field = find('name-input');
+  fireEvent.changeText(field, 'Milan');
+  await tap('reset-scores');
+  expect(field.props.editable).toBe(false);
+  await tap('cancel');
+  fireEvent(field, 'submitEditing');
+  await wait(450);
+  expect([front(), saved().players[0].name]).toEqual(['players', 'Milan']);
 });
 
 test('a link opens through expo-web-browser, once for a double tap', async () => {
