@@ -1,0 +1,124 @@
+const { aClass, upTo } = require('../../testing/records');
+const { expect, test } = require('../app');
+const { failWrites } = require('../faults');
+const { addPlayer, spoken } = require('./steps');
+
+for (const [size, width, height] of [
+  [3, 844, 390],
+  [60, 844, 390],
+  [60, 320, 568],
+]) {
+  test(`at ${width}×${height} a child added after ${size} others is in view, and counted`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.open(aClass(size));
+    await app.manage();
+    await addPlayer(app, 'Noah');
+    await expect(app.el('player-row').filter({ hasText: 'Noah' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('heading')).toHaveText(`Players (${size + 1})`);
+  });
+}
+
+test('a delete that fails at row 21 says so in view', async ({ app, page }) => {
+  await app.open(aClass(25));
+  await app.manage();
+  const row = app.el('player-row').filter({ hasText: 'Child 21' });
+  await app.el('row-list').evaluate((list) => (list.scrollTop = list.scrollHeight * 0.8));
+  await row.getByTestId('delete-player').tap();
+  await failWrites(page, 100);
+  await app.confirm();
+  await expect(app.el('save-notice')).toBeInViewport({ ratio: 1 });
+  await expect(spoken(page)).toHaveText(await app.el('save-notice').textContent());
+  await expect(row).toBeInViewport();
+});
+
+test('arrows on the picker show on each side that has more players', async ({ app }) => {
+  const tile = (name) => app.el('player-tile').filter({ hasText: new RegExp(`^${name}$`) });
+  const arrows = () => Promise.all(['players-up', 'players-down'].map((id) => app.el(id).count()));
+  await app.open(aClass(3));
+  expect(await arrows()).toEqual([0, 0]);
+
+  await app.open(aClass(25));
+  await expect.poll(arrows).toEqual([0, 1]);
+  for (const [arrow, inView, shown] of [
+    ['players-down', tile('Child 20'), [1, 1]],
+    ['players-down', app.el('add-player'), [1, 0]],
+    ['players-up', tile('Child 11'), [1, 1]],
+    ['players-up', tile('Child 1'), [0, 1]],
+  ]) {
+    await expect(app.el(arrow)).toBeInViewport({ ratio: 1 });
+    await app.tap(arrow);
+    await expect(inView).toBeInViewport({ ratio: 0.99 });
+    await expect.poll(arrows).toEqual(shown);
+  }
+});
+
+test('tiles shrink for a fourth player, in height too', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  const tileBox = () => app.el('player-tile').first().boundingBox();
+  await app.open(aClass(4));
+  const { width, height } = await tileBox();
+
+  await app.open(aClass(3));
+  await app.manage();
+  await addPlayer(app, 'Noah');
+  await app.tap('back');
+  await expect.poll(tileBox).toMatchObject({ width, height });
+});
+
+test('the picker is where it was when a child comes back to it', async ({ app }) => {
+  await app.open(aClass(200));
+  const tile = app.el('player-tile').filter({ hasText: 'Child 200' });
+  await app.el('row-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await tile.tap();
+  await app.tap('back');
+  await expect(tile).toBeInViewport({ ratio: 1 });
+});
+
+test('both lists draw no more for 200 players than for 30', async ({ app }) => {
+  const drawn = [];
+  for (const size of [30, 200]) {
+    await app.open(aClass(size));
+    const tiles = await app.el('player-tile').count();
+    await app.manage();
+    await app.ready('back');
+    drawn.push({ tiles, rows: await app.el('player-row').count() });
+  }
+  expect(drawn[1]).toEqual(drawn[0]);
+  expect(drawn[1].rows).toBeLessThan(20);
+});
+
+test('Tab reaches every player in both lists', async ({ app, page }) => {
+  async function tabThrough(labelsFor) {
+    const labels = upTo(60).flatMap((n) => labelsFor(`Child ${n}`));
+    const control = (name) => page.getByRole('button', { name, exact: true });
+    await control(labels[0]).focus();
+    for (const label of labels.slice(1)) {
+      await control(label).waitFor();
+      await page.keyboard.press('Tab');
+      await expect(page.locator(':focus')).toHaveAttribute('aria-label', label);
+    }
+  }
+  await app.open(aClass(60));
+  await tabThrough((name) => [name]);
+  await app.manage();
+  await app.ready('edit-player');
+  await tabThrough((name) => [`Edit ${name}`, `Delete ${name}`]);
+});
+
+test('at 455×217 a failed delete leaves the whole notice and a row in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 455, height: 217 });
+  await app.open(aClass(25));
+  await app.manage();
+  await app.tap('delete-player');
+  await failWrites(page, 100);
+  await app.confirm();
+  for (const id of ['save-notice', 'delete-player', 'open-references', 'add-player']) {
+    await expect(app.el(id).first()).toBeInViewport({ ratio: 1 });
+  }
+});
