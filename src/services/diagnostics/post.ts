@@ -1,3 +1,4 @@
+import { uptime } from '@/services/clock';
 import { reportingTo, type Code, type Diagnostics } from './events';
 
 const TIMEOUT_MS = 5000;
@@ -17,8 +18,7 @@ export function postingDiagnostics({ endpoint, appVersion, platform }: Sender): 
 
   return reportingTo((code) => {
     if (typeof endpoint !== 'string' || !/^https:\/\//i.test(endpoint)) return;
-    // Unlike the date, this cannot be set back.
-    const now = performance.now();
+    const now = uptime();
     if (now - (sentAt.get(code) ?? -Infinity) < REPEAT_MS) return;
     sentAt.set(code, now);
     post(endpoint, { appVersion, platform, code });
