@@ -96,6 +96,23 @@ test('with no room left, a ruined save is still restored from its spare', async 
   expect(await app.saved()).toEqual(short);
 });
 
+test('with no room to repair the only copy, a player can still be deleted', async ({
+  app,
+  page,
+}) => {
+  const omar = aPlayer({ id: 'omar', name: 'Omar' });
+  await app.open(short);
+  await page.evaluate((key) => localStorage.removeItem(key), SPARE_KEY);
+  await app.storeText(JSON.stringify(aSave({ players: [mila, omar] })).slice(0, -1));
+  await fillStorage(page);
+  await app.open();
+  await app.manage();
+  await app.el('delete-player').first().tap();
+  await app.confirm();
+  await expect(app.el('player-row')).toHaveCount(1);
+  expect((await app.saved()).players).toEqual([omar]);
+});
+
 test('a cut-off save is restored from the spare, and the adult is told', async ({ app, page }) => {
   await app.start(short);
   await app.finish();

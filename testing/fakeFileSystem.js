@@ -1,5 +1,5 @@
-// A fake of expo-file-system, after its Swift and Kotlin source. Where the two differ, it
-// takes the stricter. Tests put it in place with jest.mock.
+// A fake of expo-file-system, after its Swift and Kotlin source. Where iOS and Android 8 or
+// later differ, it takes the stricter. Tests put it in place with jest.mock.
 
 /**
  * `fault` is `{ at, kind, bytes }`. It strikes operation number `at`, counted from 0:
@@ -13,6 +13,8 @@ export const disk = {
   files: new Map(),
   log: [],
   fault: null,
+  /** As on Android 7, where a move is a copy and then a delete. */
+  movesByCopying: false,
   /** The true time in milliseconds, whatever the phone's clock says. */
   now: 0,
   /** A new process, on a disk that holds these files. */
@@ -95,8 +97,14 @@ export class File {
   move(destination) {
     perform('move', this.name);
     if (disk.files.has(destination.name)) throw new Error('destination already exists');
-    disk.files.set(destination.name, disk.files.get(this.name));
-    disk.files.delete(this.name);
+    const content = disk.files.get(this.name);
+    if (disk.movesByCopying) {
+      destination.write(content);
+      this.delete();
+    } else {
+      disk.files.set(destination.name, content);
+      disk.files.delete(this.name);
+    }
     this.name = destination.name;
   }
 }

@@ -10,7 +10,8 @@ const SPARE = 'subtraction-spare';
 
 /**
  * The save as several copies. A whole main copy is the save, and the others are read only when it
- * is not whole. One rule holds throughout: the best copy is never the one being written.
+ * is not whole. One rule holds throughout: a copy is written over only once another holds all its
+ * records. Until then it is moved, which writes nothing.
  */
 export function openCopies(medium: Medium) {
   const snapshots = openSnapshots(medium);
@@ -53,23 +54,33 @@ export function openCopies(medium: Medium) {
   }
 
   /** The spare is dealt with first, so it never holds a record that the main copy has dropped. */
-  function writeMainAndSpare(text: string) {
+  function writeMainAndSpare(text: string, { removing = false, spareNeeded = false }) {
     if (medium.atomic) {
       // The main copy needs no cover here, and gets first call on the little room there is.
-      medium.remove(SPARE);
+      if (!spareNeeded) medium.remove(SPARE);
       keptAside.givingWayTo(() => medium.write(MAIN, text));
-      tryTo(() => medium.write(SPARE, text));
+      if (!tryTo(() => medium.write(SPARE, text))) medium.remove(SPARE);
     } else {
+      const mainNeeded = !removing && snapshots.areLacking() && medium.has(MAIN);
+      if (spareNeeded) snapshots.adoptAsNewest(SPARE);
       medium.write(SPARE, text);
+      if (mainNeeded) snapshots.adoptAsOldest(MAIN);
       medium.write(MAIN, text);
     }
   }
 
-  /** Throws only if these records are not what the next start would load. */
-  function write(records: Records) {
+  /**
+   * Throws only if these records are not what the next start would load. With `removing`, nothing
+   * else is left in any copy.
+   */
+  function write(records: Records, { removing = false }) {
     const text = formatSave(records);
+    if (removing) {
+      keptAside.erase();
+      snapshots.erase();
+    }
     try {
-      writeMainAndSpare(text);
+      writeMainAndSpare(text, { removing });
     } catch (error) {
       const left = read();
       if (left.blocked || formatSave(left.records) !== text) throw error;
@@ -78,16 +89,15 @@ export function openCopies(medium: Medium) {
     snapshots.update(text);
   }
 
-  /** Makes the main copy whole again, or throws. The copy that holds more is written last. */
-  function restore(records: Records, { unrecovered, spareHoldsMore }: Repair) {
+  /** Makes the main copy whole again, or throws. */
+  function restore(records: Records, { unrecovered, needed }: Repair) {
     const text = formatSave(records);
     unrecovered.forEach(keptAside.keep);
-    if (spareHoldsMore && !tryTo(() => medium.write(MAIN, text))) {
-      // With no room for both, the spare becomes the main copy.
+    if (needed === 'spare') {
       medium.remove(MAIN);
       medium.rename(SPARE, MAIN);
     }
-    writeMainAndSpare(text);
+    writeMainAndSpare(text, { spareNeeded: needed === 'both' });
     remembered = { kind: 'whole', text, records };
   }
 
@@ -95,17 +105,16 @@ export function openCopies(medium: Medium) {
   function mendOthers() {
     if (!remembered) return;
     const { text } = remembered;
-    const spareMatches = () => medium.read(SPARE) === text;
-    tryTo(() => spareMatches() && snapshots.adopt(SPARE));
-    tryTo(() => spareMatches() || medium.write(SPARE, text));
-    snapshots.mend(text);
+    snapshots.lookAfresh();
+    tryTo(() => {
+      if (medium.read(SPARE) !== text) medium.write(SPARE, text);
+      if (snapshots.areLacking()) {
+        snapshots.adoptAsOldest(MAIN);
+        medium.write(MAIN, text);
+      }
+      snapshots.mend(text);
+    });
   }
 
-  /** Erases every copy that the next write would leave as it is. */
-  function eraseOlder() {
-    keptAside.erase();
-    snapshots.erase();
-  }
-
-  return { read, write, restore, mendOthers, eraseOlder };
+  return { read, write, restore, mendOthers };
 }

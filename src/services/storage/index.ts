@@ -44,14 +44,15 @@ export function openStorage(medium: Medium) {
     return loaded;
   }
 
-  function change(edit: Edit, beforeWriting?: () => void): Records {
+  function change(edit: Edit, { removing = false } = {}): Records {
     const { records, blocked, repair } = copies.read();
     if (blocked) throw new Error(`The save is ${blocked}`);
     const edited = { ...records, ...edit(records) };
     try {
-      if (repair) copies.restore(records, repair);
-      beforeWriting?.();
-      copies.write(edited);
+      // A phone must be able to do without its snapshots before a removal erases them. A browser
+      // has none, and may have room only for the edited save.
+      if (repair) copies.restore(medium.atomic ? edited : records, repair);
+      copies.write(edited, { removing });
     } catch (error) {
       mendingDue = true;
       throw error;
@@ -60,7 +61,7 @@ export function openStorage(medium: Medium) {
   }
 
   /** What an adult removes must be left in no copy. */
-  const removal = (edit: Edit) => change(edit, copies.eraseOlder);
+  const removal = (edit: Edit) => change(edit, { removing: true });
 
   return {
     loadAll,

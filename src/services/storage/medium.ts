@@ -9,7 +9,10 @@ export interface Medium {
   /** Null only when there is no such text. A read that fails throws. */
   read(name: string): string | null;
   write(name: string, text: string): void;
-  /** Gives a text a name that is free, without needing room for both. */
+  /**
+   * Gives a text a name that is free. Android 7 copies it and then deletes it, so there alone this
+   * needs room and counts as a write, and a kill may leave the text with a part of its copy.
+   */
   rename(name: string, newName: string): void;
   remove(name: string): void;
   /** Asks the platform not to clear the texts of its own accord. Never throws. */

@@ -23,7 +23,8 @@ export interface Reading {
 export interface Repair {
   /** The damaged texts of which some part is not among the records. */
   unrecovered: string[];
-  spareHoldsMore: boolean;
+  /** Which of the main copy and the spare the records cannot do without. */
+  needed: 'main' | 'spare' | 'both';
 }
 
 interface Copies {
@@ -44,20 +45,37 @@ export function recover({ main, spare, current, snapshots }: Copies): Reading {
   if (copies.every(({ kind }) => kind === 'missing')) return { records: NO_RECORDS };
   if (copies.some(({ kind }) => kind === 'newer')) return { records: NO_RECORDS, blocked: 'newer' };
 
-  const found = copies.flatMap(foundIn);
-  const { records } = sift({ players: found, results: found, mistakes: found });
+  const records = merge(copies);
   if (copies.some(({ kind }) => kind === 'unreadable')) return { records, blocked: 'unreadable' };
 
   // Beside a current copy, only a record that it lacks can be lost. With none, any scrap may be.
   const isRecovered = current ? hasNoOtherRecordThan(records) : isStartOf(formatSave(records));
   const damaged = [main, spare].filter((copy) => copy.kind === 'damaged');
   const unrecovered = damaged.filter((copy) => !isRecovered(copy)).map(({ text }) => text);
-  const spareHoldsMore = spare.kind === 'whole' || foundIn(spare).length > foundIn(main).length;
-  const reading = { records, repair: { unrecovered, spareHoldsMore } };
+  const reading = { records, repair: { unrecovered, needed: neededOf(main, spare, snapshots) } };
 
   if (current && damaged.length === 0) return reading;
   if (current && unrecovered.length === 0) return { ...reading, loss: 'none' };
   return { ...reading, loss: records.players.length > 0 ? 'some' : 'all' };
+}
+
+function merge(oldestFirst: Copy[]): Records {
+  const found = oldestFirst.flatMap(foundIn);
+  return sift({ players: found, results: found, mistakes: found }).records;
+}
+
+function neededOf(main: Copy, spare: Copy, snapshots: Copy[]): Repair['needed'] {
+  const heldBy = (...copies: Copy[]) => inAnyOrder(merge([...snapshots, ...copies]));
+  const all = heldBy(spare, main);
+  if (heldBy(main) === all) return 'main';
+  return heldBy(spare) === all ? 'spare' : 'both';
+}
+
+function inAnyOrder(records: Records): string {
+  const texts = Object.values(records)
+    .flat()
+    .map((record) => JSON.stringify(record));
+  return texts.sort().join();
 }
 
 function foundIn(copy: Copy): readonly unknown[] {

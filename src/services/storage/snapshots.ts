@@ -3,6 +3,10 @@ import { tryTo, type Medium } from './medium';
 /** Three, so that one is at rest even when a change of the clock brings a turn forward. */
 const NAMES = ['subtraction-snapshot-1', 'subtraction-snapshot-2', 'subtraction-snapshot-3'];
 
+/** Copies that were moved here instead of being written over. They stay until the next turn. */
+const OLD_MAIN = 'subtraction-old-save';
+const OLD_SPARE = 'subtraction-old-spare';
+
 const TURN_MS = 4 * 60_000;
 
 /** `turn` gives the order, which `takenAt` does not once the clock has been set back. */
@@ -25,8 +29,6 @@ const stamped = (save: string, { turn, takenAt }: Stamp) =>
 
 function stampOf(text: string | null): Stamp | undefined {
   if (text === null || text.includes('\0')) return undefined;
-  // An adopted spare has no stamp, and counts as the oldest.
-  if (text.endsWith(']}')) return { turn: 0, takenAt: 0 };
   const [, turn, takenAt] = /"turn":(\d+),"takenAt":(-?\d+)}$/.exec(text.slice(-64)) ?? [];
   return turn ? { turn: Number(turn), takenAt: Number(takenAt) } : undefined;
 }
@@ -42,19 +44,25 @@ function isDue({ takenAt }: Stamp) {
  */
 export function openSnapshots(medium: Medium) {
   const names = medium.atomic ? [] : NAMES;
+  const adopted = medium.atomic ? [] : [OLD_MAIN, OLD_SPARE];
   /** Once read, they stay true: no one else writes a phone's files. */
   let known: Slot[] | undefined;
 
   const readSlots = (): Slot[] =>
     names.map((name) => ({ name, stamp: stampOf(medium.read(name)) }));
 
-  function writeNext(slots: Slot[], save: string) {
-    slots.sort(oldestFirst);
+  const knownSlots = () => (known ??= readSlots());
+
+  function writeNext(save: string) {
+    const slots = knownSlots().sort(oldestFirst);
     const newest = slots.at(-1)?.stamp;
     const candidates = slots.filter(({ stamp }) => !stamp);
     const complete = slots.filter(({ stamp }) => stamp);
-    // On a disk too full for a second snapshot, the only one stays at rest.
-    if (newest && isDue(newest) && complete.length > 1) candidates.push(...complete.slice(0, 1));
+    if (newest && isDue(newest)) {
+      adopted.forEach(medium.remove);
+      // On a disk too full for a second snapshot, the only one stays at rest.
+      if (complete.length > 1) candidates.push(...complete.slice(0, 1));
+    }
 
     const stamp = { turn: (newest?.turn ?? 0) + 1, takenAt: Date.now() };
     for (const slot of candidates) {
@@ -66,32 +74,40 @@ export function openSnapshots(medium: Medium) {
 
   /** Writes one snapshot at most: an incomplete one, or else the oldest if its turn has come. */
   function update(save: string) {
-    tryTo(() => writeNext((known ??= readSlots()), save));
+    tryTo(() => writeNext(save));
   }
 
   return {
     update,
 
-    /** Looks at the files afresh, and makes them all complete. */
-    mend(save: string) {
+    lookAfresh() {
       known = undefined;
-      names.forEach(() => update(save));
     },
 
-    /** Makes a first snapshot of a copy that is at rest already, as one written now would not be. */
-    adopt(name: string) {
-      const [first] = names;
-      if (first && !names.some(medium.has)) medium.rename(name, first);
+    /** Makes them all complete. */
+    mend: (save: string) => names.forEach(() => update(save)),
+
+    /** Whether a power cut would find nothing here to fall back on. */
+    areLacking: () =>
+      !medium.atomic && !knownSlots().some(({ stamp }) => stamp) && !medium.has(OLD_MAIN),
+
+    /** The main copy may be at rest already, as a snapshot written now would not be. */
+    adoptAsOldest: (main: string) => medium.rename(main, OLD_MAIN),
+
+    /** Frees the spare's name, while its records still count over those of any snapshot. */
+    adoptAsNewest(spare: string) {
+      medium.remove(OLD_SPARE);
+      medium.rename(spare, OLD_SPARE);
     },
 
-    namesOldestFirst: () =>
-      readSlots()
-        .sort(oldestFirst)
-        .map(({ name }) => name),
+    namesOldestFirst() {
+      const slots = readSlots().sort(oldestFirst);
+      return medium.atomic ? [] : [OLD_MAIN, ...slots.map(({ name }) => name), OLD_SPARE];
+    },
 
     erase() {
       known = undefined;
-      for (const name of names) medium.remove(name);
+      [...adopted, ...names].forEach(medium.remove);
     },
   };
 }

@@ -3,6 +3,7 @@ import { aMistake, aPlayer, aResult } from '@testing/records';
 import FIRST_RELEASE from '../../../../e2e/fixtures/device-v1.json';
 import { openStorage } from '..';
 import { deviceMedium } from '../deviceMedium';
+import { tryTo } from '../medium';
 
 jest.mock('expo-file-system', () => jest.requireActual('@testing/fakeFileSystem'));
 
@@ -172,6 +173,44 @@ describe.each([
   });
 });
 
+const holdingAllOf = ({ players, results, mistakes }) =>
+  expect.objectContaining({
+    players: expect.arrayContaining(players),
+    results: expect.arrayContaining(results),
+    mistakes: expect.arrayContaining(mistakes),
+  });
+
+test.each([
+  ['deletePlayer', 'kill'],
+  ['deletePlayer', 'lasting'],
+  ['resetScores', 'kill'],
+  ['resetScores', 'lasting'],
+])('a day after %s met a fault (%s), a power cut neither loses nor undoes', (removal, kind) => {
+  classroom().miss();
+  disk.now += DAY;
+  const { files } = disk;
+  function remove(fault) {
+    const { storage } = start(files);
+    Object.assign(disk, { log: [], fault });
+    tryTo(() => storage[removal]('mila'));
+    if (kind === 'lasting') storage.loadAll();
+    disk.fault = null;
+    return storage;
+  }
+
+  remove(null);
+  for (const at of [...disk.log.keys()]) {
+    const running = remove({ at, kind, bytes: 40 });
+    disk.now += DAY;
+    const storage = kind === 'kill' ? start().storage : running;
+    const { players, mistakes } = storage.loadAll();
+    storage.saveResult(aResult({ playerId: 'omar' }));
+    for (const loaded of afterPowerCuts()) {
+      expect([at, loaded.players, loaded.mistakes]).toEqual([at, players, mistakes]);
+    }
+  }
+});
+
 describe('on a device that the first release saved to', () => {
   const files = Object.entries(FIRST_RELEASE).map(([name, text]) => [
     `${name}.json`,
@@ -189,9 +228,51 @@ describe('on a device that the first release saved to', () => {
     expect(start(left).loaded).toEqual({ ...records, blocked: null, loss: null });
   });
 
-  test('a power cut in the first minute after the update loses nothing from before it', () => {
-    start(files).storage.upsertMistake(aMistake({ playerId: mila.id, taskKey: '9-1' }));
-    for (const loaded of afterPowerCuts()) expect(loaded).toMatchObject(records);
+  const STATES = {
+    whole: (text) => text,
+    missing: () => undefined,
+    empty: (text) => text.subarray(0, 0),
+    'cut in half': RUINS.cut,
+    'short by a character': (text) => text.subarray(0, -1),
+    'holed early': (text) => Buffer.from(text).fill(0, 40, 60),
+    'holed late': (text) => Buffer.from(text).fill(0, text.length - 60),
+  };
+  const pairs = Object.keys(STATES).flatMap((main) =>
+    Object.keys(STATES).map((spare) => [main, spare]),
+  );
+
+  test.each(pairs)(
+    'with the main copy %s and the spare %s, a power cut loses nothing from before the update',
+    (main, spare) => {
+      const ruins = { 'subtraction-save.json': main, 'subtraction-spare.json': spare };
+      const left = files
+        .map(([name, text]) => [name, STATES[ruins[name] ?? 'whole'](text)])
+        .filter(([, text]) => text);
+      const { storage, loaded } = start(left);
+      const expectAllSafe = () => {
+        for (const after of afterPowerCuts()) expect(after).toEqual(holdingAllOf(loaded));
+      };
+      expectAllSafe();
+      for (let misses = 1; misses <= 12; misses++) {
+        storage.upsertMistake(aMistake({ playerId: sasha.id, taskKey: '9-1', wrongCount: misses }));
+        expectAllSafe();
+        disk.now += 3 * STEP;
+      }
+      expect([...disk.files.keys()].join()).not.toContain('-old-');
+    },
+  );
+
+  test('nor does it if any one operation of the first start fails', () => {
+    start(files);
+    for (const at of [...disk.log.keys()]) {
+      disk.start(files, { at, kind: 'once', bytes: 40 });
+      const storage = openStorage(deviceMedium);
+      storage.loadAll();
+      disk.fault = null;
+      storage.upsertMistake(aMistake({ playerId: mila.id, taskKey: '9-1' }));
+      for (const after of afterPowerCuts())
+        expect([at, after]).toEqual([at, holdingAllOf(records)]);
+    }
   });
 
   test.each([

@@ -243,6 +243,13 @@ describe('texts kept aside', () => {
     expect(texts.size).toBe(4);
   });
 
+  test('one that lies beside an empty save is neither loaded nor touched', () => {
+    const empty = formatSave(NO_RECORDS);
+    const initial = { [MAIN]: empty, [SPARE]: empty, [aside(1)]: CUT };
+    const { storage, held } = device(initial);
+    expect([storage.loadAll(), held()]).toEqual([loaded(NO_RECORDS), initial]);
+  });
+
   test('they outlast a write that fails for another reason than room', () => {
     const initial = { ...BOTH_WHOLE, [aside(1)]: CUT };
     const { storage, texts } = device(initial, (medium) => failingMedium(medium, 2));
@@ -292,6 +299,25 @@ describe('in a browser with little room, the extra copy gives way', () => {
       players: CLASS.players,
       results: [aResult(), second],
     });
+  });
+
+  test.each([[[MAIN]], [[SPARE]], [[MAIN, SPARE]]])(
+    'a player can be deleted though the repair of %j does not fit',
+    (names) => {
+      const initial = Object.fromEntries(names.map((name) => [name, WHOLE.slice(0, -1)]));
+      const { storage, held } = device(initial, full);
+      expect(storage.loadAll()).toMatchObject(CLASS);
+      storage.deletePlayer('mila');
+      expect(JSON.parse(held()[MAIN]).players).toEqual([omar]);
+      expect(JSON.stringify(held())).not.toContain('mila');
+    },
+  );
+
+  test('but not a spare that holds a record which the main copy lacks', () => {
+    const initial = { [MAIN]: WHOLE.replace('"stars"', ''), [SPARE]: CUT };
+    const { storage, held } = device(initial, full);
+    expect(storage.loadAll()).toMatchObject(CLASS);
+    expect(held()).toEqual(initial);
   });
 
   test('the spare returns when the save shrinks', () => {
