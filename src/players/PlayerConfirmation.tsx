@@ -20,22 +20,22 @@ const WORDING = {
   }),
 };
 
-export type Question = keyof typeof WORDING;
+export type Confirmable = keyof typeof WORDING;
 
 interface Props {
-  question: Question;
+  about: Confirmable;
   player: Player;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** It shows the animal, since two players may share a name. */
-export function PlayerConfirmation({ question, player, ...answers }: Props) {
+export function PlayerConfirmation({ about, player, ...answers }: Props) {
   return (
     <Confirmation
-      {...WORDING[question](player.name.trim())}
+      {...WORDING[about](player.name.trim())}
       subject={{ label: player.avatar, picture: <Picture name={player.avatar} size={56} /> }}
-      held={question !== 'discard'}
+      held={about !== 'discard'}
       {...answers}
     />
   );

@@ -11,7 +11,7 @@ import { tones } from '@/constants/theme';
 import { AvatarChoice } from '@/players/AvatarChoice';
 import { EditorMessage } from '@/players/EditorMessage';
 import { NameField } from '@/players/NameField';
-import { PlayerConfirmation, type Question } from '@/players/PlayerConfirmation';
+import { PlayerConfirmation, type Confirmable } from '@/players/PlayerConfirmation';
 import { Stepper } from '@/players/Stepper';
 import { useDraft } from '@/players/useDraft';
 import { allowanceNote } from '@/practice/allowance';
@@ -28,10 +28,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const saved = usePlayer(route.params?.playerId);
   const { draft, edited, nameRefused, message, attempts, change, save, resetScores, remove } =
     useDraft(saved);
-  const [question, setQuestion] = useState<Question>();
+  const [confirming, setConfirming] = useState<Confirmable>();
 
   // A confirmation answers Back by itself.
-  useBackGuard(edited && !question, () => ask('discard'));
+  useBackGuard(edited && !confirming, () => ask('discard'));
 
   const close = useCallback(() => {
     const managing = navigation.getState().routes.some(({ name }) => name === 'Players');
@@ -48,13 +48,13 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
     if (save()) close();
   }
 
-  function ask(about: Question) {
+  function ask(about: Confirmable) {
     Keyboard.dismiss();
-    setQuestion(about);
+    setConfirming(about);
   }
 
-  function confirm(about: Question) {
-    setQuestion(undefined);
+  function confirm(about: Confirmable) {
+    setConfirming(undefined);
     if (about === 'reset') resetScores();
     else if (about === 'delete') remove();
     else close();
@@ -103,12 +103,12 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
         />
       }
       cover={
-        question && (
+        confirming && (
           <PlayerConfirmation
-            question={question}
+            about={confirming}
             player={saved ?? draft}
-            onConfirm={() => confirm(question)}
-            onCancel={() => setQuestion(undefined)}
+            onConfirm={() => confirm(confirming)}
+            onCancel={() => setConfirming(undefined)}
           />
         )
       }

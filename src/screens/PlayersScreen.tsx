@@ -37,7 +37,7 @@ export function PlayersScreen({ navigation }: ScreenProps<'Players'>) {
   const chosen = players.find(({ id }) => id === chosenId);
   const cover = chosen && (
     <PlayerConfirmation
-      question="delete"
+      about="delete"
       player={chosen}
       onCancel={() => setChosenId(undefined)}
       onConfirm={() => {
