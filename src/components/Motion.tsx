@@ -49,9 +49,10 @@ export function Motion({ effect, reduced = fadeIn, delay = 0, style, ...view }: 
   if (over) return <View style={[style, to]} {...view} />;
 
   // A phone starts the animation only after it has drawn the view, so the view starts out as `from`.
+  // That covers the delay too, where a backwards fill would have a browser draw every idle frame.
   return (
     <Animated.View
-      style={[style, from, { ...chosen, animationDelay: delay, animationFillMode: 'both' }]}
+      style={[style, from, { ...chosen, animationDelay: delay, animationFillMode: 'forwards' }]}
       {...view}
     />
   );
