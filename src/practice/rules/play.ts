@@ -26,7 +26,7 @@ export type Feedback =
   { kind: 'right'; chosen: number } | { kind: 'wrong'; chosen: number; mistake: Mistake };
 
 /** The pad is open only while asking. */
-export type Phase =
+export type RunPhase =
   | { kind: 'starting' | 'arriving' | 'asking' }
   | Feedback
   | { kind: 'paused' | 'finished'; feedback: Feedback | null };
@@ -35,7 +35,7 @@ export interface Play {
   run: RunState;
   /** The one on screen. During feedback the queue has already moved on. */
   question: Question;
-  phase: Phase;
+  phase: RunPhase;
   touches: Touches;
 }
 
@@ -52,7 +52,7 @@ export const startPlay = (run: RunState): Play => ({
   touches: UNTOUCHED,
 });
 
-export function feedbackIn(phase: Phase): Feedback | null {
+export function feedbackIn(phase: RunPhase): Feedback | null {
   if ('feedback' in phase) return phase.feedback;
   return 'chosen' in phase ? phase : null;
 }
